@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class RoundStatus(StrEnum):
+    OPEN = "open"
+    CLOSED = "closed"
