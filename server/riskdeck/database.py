@@ -1,0 +1,58 @@
+"""The connection pool and the per-request session.
+
+Handlers commit; services never do. To exclude deadlocks, every transaction takes its row locks in
+this order: user, library, review, round, member.
+"""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+# One event loop cannot keep more connections busy, and writes to a round queue on its row lock.
+DEFAULT_POOL_SIZE = 8
+
+
+def get_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+@asynccontextmanager
+async def open_connection_pool(
+    database_url: str, pool_size: int = DEFAULT_POOL_SIZE
+) -> AsyncIterator[SessionFactory]:
+    engine = create_async_engine(
+        get_driver_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Keeps addresses and ratings out of logged exceptions.
+        hide_parameters=True,
+    )
+    try:
+        yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+async def open_session(session_factory: SessionFactoryDependency) -> AsyncIterator[AsyncSession]:
+    async with session_factory() as session:
+        yield session
+
+
+# The "function" scope releases the connection when the handler returns, so streams hold none.
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

@@ -1,0 +1,58 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
+from sqlmodel import Field
+
+from riskdeck.clock import get_current_time
+from riskdeck.rounds.enums import RoundStatus
+from riskdeck.tables import TableModel, create_enum_type
+
+
+class Round(TableModel, table=True):
+    """A round. Every write to the round, its deck or its responses first locks this row."""
+
+    __tablename__ = "rounds"
+    __table_args__ = (
+        UniqueConstraint("review_id", "number"),
+        CheckConstraint("(status = 'open') = (closed_at IS NULL)", name="closed_has_time"),
+        Index("uq_rounds_open", "review_id", unique=True, postgresql_where=text("status = 'open'")),
+    )
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    review_id: UUID = Field(foreign_key="reviews.id", ondelete="CASCADE")
+    number: int
+    status: RoundStatus = Field(default=RoundStatus.OPEN, sa_type=create_enum_type(RoundStatus))
+    opened_at: datetime = Field(default_factory=get_current_time)
+    closed_at: datetime | None = None
+    reopened_at: datetime | None = None
+    reminded_at: datetime | None = None
+
+    # The counts are stored, not derived, so that they stay frozen while the round is closed.
+    risk_count: int = 0
+    member_count: int = 0
+    submitted_count: int = 0
+    # Submissions that are new, or have been replaced, since the last publication.
+    unpublished_submission_count: int = 0
+
+    # The state of the last publication.
+    published_submission_count: int = 0
+    extreme_risk_count: int = 0
+    has_member_joined_since_publication: bool = False
+    # Increases whenever the stored results change, so that streams skip unchanged ones.
+    results_version: int = 0
+
+    @property
+    def is_closed(self) -> bool:
+        return self.status is RoundStatus.CLOSED
+
+
+class RoundRisk(TableModel, table=True):
+    """A card in a round's deck."""
+
+    __tablename__ = "round_risks"
+
+    round_id: UUID = Field(primary_key=True, foreign_key="rounds.id", ondelete="CASCADE")
+    risk_id: UUID = Field(
+        primary_key=True, foreign_key="risk_items.id", ondelete="CASCADE", index=True
+    )

@@ -1,0 +1,18 @@
+from riskdeck.database import open_connection_pool
+from tests.support.accounts import read_error
+from tests.support.database import get_database_url
+
+
+async def test_health_succeeds_when_database_answers(client):
+    response = await client.get("/health")
+
+    assert (response.status_code, response.json()) == (200, {"status": "ok"})
+
+
+async def test_health_fails_when_database_does_not_answer(app, client, monkeypatch):
+    async with open_connection_pool(get_database_url("riskdeck_test_missing")) as session_factory:
+        monkeypatch.setattr(app.state, "session_factory", session_factory)
+
+        response = await client.get("/health")
+
+    assert read_error(response) == (503, "service_unavailable")
