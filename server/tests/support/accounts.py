@@ -1,11 +1,7 @@
-import hashlib
-import secrets
-from datetime import timedelta
-
 from httpx import ASGITransport, AsyncClient
 
-from riskdeck.accounts.models import User, UserSession
-from riskdeck.clock import get_current_time
+from riskdeck.accounts.models import User
+from riskdeck.accounts.user_sessions import create_user_session
 
 
 class ApiClient(AsyncClient):
@@ -37,17 +33,10 @@ class Account(ApiClient):
 
 async def insert_account(app, email, display_name):
     user = User(email=email, display_name=display_name)
-    token = secrets.token_urlsafe()
     async with app.state.session_factory.begin() as session:
         session.add(user)
         await session.flush()
-        session.add(
-            UserSession(
-                token_hash=hashlib.sha256(token.encode()).hexdigest(),
-                user_id=user.id,
-                expires_at=get_current_time() + timedelta(days=90),
-            )
-        )
+        token = create_user_session(session, user)
     return Account(app, user, token)
 
 

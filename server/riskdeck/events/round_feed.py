@@ -1,0 +1,99 @@
+import asyncio
+import logging
+from uuid import UUID
+
+from sqlalchemy import ARRAY, String
+from sqlmodel import any_, col, literal, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sse_starlette import ServerSentEvent
+
+from riskdeck.accounts.models import UserSession
+from riskdeck.clock import get_current_time
+from riskdeck.database import SessionFactory
+from riskdeck.events.subscription import Subscription
+from riskdeck.members.models import ReviewMember
+from riskdeck.results.service import get_serialized_results
+from riskdeck.rounds.models import Round
+from riskdeck.rounds.progress import build_round_summary
+
+logger = logging.getLogger(__name__)
+
+# Changes within this interval are coalesced into one refresh.
+MIN_REFRESH_INTERVAL_SECONDS = 0.05
+RETRY_INTERVAL_SECONDS = 1
+
+
+class RoundFeed:
+    """Reads and serialises a round's state once for all of its subscriptions in this process."""
+
+    def __init__(self, session_factory: SessionFactory, review_id: UUID, round_id: UUID) -> None:
+        self.review_id = review_id
+        self.subscriptions: set[Subscription] = set()
+        self._session_factory = session_factory
+        self._round_id = round_id
+        self._is_refresh_due = asyncio.Event()
+        self._has_review_changed = False
+        self._results_event = b""
+        self._results_version: int | None = None
+
+    def request_refresh(self, *, has_review_changed: bool) -> None:
+        """Every refresh checks access. Without a change, only new subscriptions get progress."""
+        self._has_review_changed |= has_review_changed
+        self._is_refresh_due.set()
+
+    async def serve_subscriptions(self) -> None:
+        """Refresh on request, and return once the last subscription has ended."""
+        while await self._is_refresh_due.wait() and self.subscriptions:
+            has_review_changed, self._has_review_changed = self._has_review_changed, False
+            self._is_refresh_due.clear()
+            try:
+                await self._refresh_subscriptions(has_review_changed)
+            except Exception:
+                logger.exception("Refreshing the streams of round %s failed", self._round_id)
+                self.request_refresh(has_review_changed=has_review_changed)
+                await asyncio.sleep(RETRY_INTERVAL_SECONDS)
+            else:
+                await asyncio.sleep(MIN_REFRESH_INTERVAL_SECONDS)
+
+    async def _refresh_subscriptions(self, has_review_changed: bool) -> None:
+        # A subscription that starts during these queries waits for the next refresh, so that its
+        # first events are never older than the subscription itself.
+        subscriptions = list(self.subscriptions)
+        async with self._session_factory() as session:
+            review_round = await session.get_one(Round, self._round_id)
+            if review_round.results_version != self._results_version:
+                serialized_results = await get_serialized_results(session, self._round_id)
+                self._results_event = encode_event("results", serialized_results.decode())
+                self._results_version = review_round.results_version
+            # Access is read last, so nobody receives a state from after their access ended.
+            token_hashes = await find_authorized_tokens(session, self.review_id, subscriptions)
+
+        progress = encode_event("progress", build_round_summary(review_round).model_dump_json())
+        for subscription in subscriptions:
+            if subscription.token_hash not in token_hashes:
+                subscription.close()
+                continue
+            if has_review_changed or subscription.is_new:
+                subscription.send_progress(progress)
+            subscription.send_results(self._results_event, review_round.results_version)
+
+
+def encode_event(event_type: str, data: str) -> bytes:
+    return ServerSentEvent(data, event=event_type).encode()
+
+
+async def find_authorized_tokens(
+    session: AsyncSession, review_id: UUID, subscriptions: list[Subscription]
+) -> set[str]:
+    """Return the token hashes of `subscriptions` that are still signed in as a member."""
+    token_hashes = [subscription.token_hash for subscription in subscriptions]
+    result = await session.exec(
+        select(UserSession.token_hash)
+        .join(ReviewMember, col(ReviewMember.user_id) == UserSession.user_id)
+        .where(
+            ReviewMember.review_id == review_id,
+            UserSession.token_hash == any_(literal(token_hashes, ARRAY(String))),
+            UserSession.expires_at > get_current_time(),
+        )
+    )
+    return set(result)

@@ -1,0 +1,43 @@
+"""Sums a round's submissions in the database, so individual ratings never reach this process."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Integer, Uuid, bindparam, column, true
+from sqlalchemy.dialects.postgresql import array
+from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from riskdeck.responses.models import Submission
+from riskdeck.responses.schemas import MAX_RATING, MIN_RATING
+from riskdeck.results.scoring import RatingTotals
+
+
+def build_histogram(rating_column: ColumnElement[int]) -> array[int]:
+    ratings = range(MIN_RATING, MAX_RATING + 1)
+    return array([func.count().filter(rating_column == rating) for rating in ratings])
+
+
+RATING_ROWS = (
+    func.unnest(Submission.risk_ids, Submission.likelihoods, Submission.impacts)
+    .table_valued(column("risk_id", Uuid), column("likelihood", Integer), column("impact", Integer))
+    .render_derived()
+)
+PRODUCT = RATING_ROWS.c.likelihood * RATING_ROWS.c.impact
+TOTALS_QUERY = (
+    select(
+        RATING_ROWS.c.risk_id,
+        build_histogram(RATING_ROWS.c.likelihood),
+        build_histogram(RATING_ROWS.c.impact),
+        func.sum(PRODUCT),
+        func.sum(PRODUCT * PRODUCT),
+    )
+    .join_from(Submission, RATING_ROWS, true())
+    .where(Submission.round_id == bindparam("round_id"), RATING_ROWS.c.likelihood.is_not(None))
+    .group_by(RATING_ROWS.c.risk_id)
+)
+
+
+async def aggregate_ratings(session: AsyncSession, round_id: UUID) -> dict[UUID, RatingTotals]:
+    """Return the totals, by risk id, of every risk that at least one submission rates."""
+    rows = await session.exec(TOTALS_QUERY, params={"round_id": round_id})
+    return {risk_id: RatingTotals(*totals) for risk_id, *totals in rows}

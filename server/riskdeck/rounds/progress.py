@@ -1,0 +1,83 @@
+"""Maintains a round's "n of m submitted", and publishes its results when they are due."""
+
+from sqlalchemy import bindparam
+from sqlmodel import and_, col, exists, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from riskdeck.members.enums import MemberRole
+from riskdeck.members.models import ReviewMember
+from riskdeck.responses.models import Submission
+from riskdeck.results.publication import (
+    PublicationState,
+    count_submissions_until_update,
+    should_publish_results,
+)
+from riskdeck.results.service import publish_results
+from riskdeck.reviews.models import Review
+from riskdeck.rounds.models import Round
+from riskdeck.rounds.schemas import RoundSummary
+
+IS_IN_ROUND = col(Submission.round_id) == bindparam("round_id")
+PENDING_MEMBER_COUNT = (
+    select(func.count())
+    .join_from(ReviewMember, Review)
+    .where(
+        Review.id == bindparam("review_id"),
+        col(ReviewMember.user_id).is_not(None),
+        ~and_(ReviewMember.role == MemberRole.OWNER, Review.is_owner_facilitating),
+        ~exists().where(IS_IN_ROUND, col(Submission.user_id) == ReviewMember.user_id),
+    )
+    .scalar_subquery()
+)
+# Built once, because it runs on every submission while the round is locked.
+COUNTS_QUERY = select(
+    func.count(), func.count().filter(~col(Submission.is_published)), PENDING_MEMBER_COUNT
+).where(IS_IN_ROUND)
+
+
+async def refresh_progress(session: AsyncSession, review_round: Round) -> None:
+    """Call with `review_round` locked, after a change to its submissions or its members."""
+    if review_round.is_closed:
+        return
+    await update_counts(session, review_round)
+    if review_round.unpublished_submission_count > 0:
+        await publish_results_if_due(session, review_round)
+
+
+async def update_counts(session: AsyncSession, review_round: Round) -> None:
+    result = await session.exec(
+        COUNTS_QUERY, params={"round_id": review_round.id, "review_id": review_round.review_id}
+    )
+    submitted_count, unpublished_count, pending_member_count = result.one()
+    # Submitters count even if they have left, or are only facilitating.
+    member_count = submitted_count + pending_member_count
+    # A facilitator who starts to take part raises the count too, and is protected like a joiner.
+    if member_count > review_round.member_count and review_round.published_submission_count > 0:
+        review_round.has_member_joined_since_publication = True
+    review_round.member_count = member_count
+    review_round.submitted_count = submitted_count
+    review_round.unpublished_submission_count = unpublished_count
+
+
+async def publish_results_if_due(session: AsyncSession, review_round: Round) -> None:
+    if should_publish_results(get_publication_state(review_round)):
+        await publish_results(session, review_round)
+
+
+def get_publication_state(review_round: Round) -> PublicationState:
+    return PublicationState(
+        is_closed=review_round.is_closed,
+        member_count=review_round.member_count,
+        submitted_count=review_round.submitted_count,
+        published_count=review_round.published_submission_count,
+        unpublished_count=review_round.unpublished_submission_count,
+        has_member_joined_since_publication=review_round.has_member_joined_since_publication,
+    )
+
+
+def build_round_summary(review_round: Round) -> RoundSummary:
+    summary = RoundSummary.model_validate(review_round)
+    summary.submissions_until_update = count_submissions_until_update(
+        get_publication_state(review_round)
+    )
+    return summary
