@@ -7,8 +7,13 @@ from riskdeck.schemas import SingleLineText
 
 MAX_EMAIL_ADDRESS_LENGTH = 254
 
+# Header parsers decode what follows this marker (RFC 2047), even inside an address.
+ENCODED_WORD_MARKER = "=?"
+
 
 def parse_email_address(text: str) -> ValidatedEmail:
+    if ENCODED_WORD_MARKER in text:
+        raise EmailNotValidError("The address contains an RFC 2047 encoded word")
     # Only the syntax is checked. The relay decides what is deliverable, `.test` domains included.
     return validate_email(text, check_deliverability=False, test_environment=True)
 
@@ -16,9 +21,14 @@ def parse_email_address(text: str) -> ValidatedEmail:
 def normalize_email_address(text: str) -> str:
     """Return the lower-case form under which the address is stored and compared."""
     try:
-        return parse_email_address(text).normalized.lower()
+        return parse_email_address(text.lower()).normalized
     except EmailNotValidError as error:
         raise ValueError("Enter a valid email address") from error
+
+
+def get_envelope_address(address: str) -> str:
+    """Return the ASCII form of `address` if it has one, since not every relay takes UTF-8."""
+    return parse_email_address(address).ascii_email or address
 
 
 UncheckedEmailAddress = Annotated[SingleLineText, Field(max_length=MAX_EMAIL_ADDRESS_LENGTH)]
