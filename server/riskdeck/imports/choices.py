@@ -2,13 +2,16 @@
 
 from xlsxwriter.utility import xl_col_to_name
 
-from riskdeck.imports.headers import HEADER_CANDIDATE_COUNT
 from riskdeck.imports.schemas import ImportColumn, ImportRow
-from riskdeck.imports.sheets import Row, group_by_column
+from riskdeck.imports.sheets import (
+    CANDIDATE_COLUMN_COUNT,
+    CANDIDATE_ROW_COUNT,
+    Row,
+    group_by_column,
+)
 from riskdeck.imports.tables import ColumnMapping, Table
 from riskdeck.imports.truncation import create_excerpt
 
-MAX_LISTED_COLUMN_COUNT = 100
 MAX_EXCERPT_LENGTH = 80
 
 
@@ -16,7 +19,7 @@ def list_columns(table: Table, mapping: ColumnMapping) -> list[ImportColumn]:
     """Return the first non-blank columns, and always those of `mapping`."""
     headers = table.header_row.cells if table.header_row else {}
     samples = {index: texts[0] for index, texts in group_by_column(table.data_rows).items()}
-    first_indexes = sorted(headers | samples)[:MAX_LISTED_COLUMN_COUNT]
+    first_indexes = sorted(headers | samples)[:CANDIDATE_COLUMN_COUNT]
     mapped_indexes = (mapping.title_index, mapping.description_index, mapping.category_index)
     indexes = {index for index in (*first_indexes, *mapped_indexes) if index is not None}
     return [
@@ -36,5 +39,5 @@ def list_header_candidates(rows: list[Row]) -> list[ImportRow]:
             index=row.index,
             text=create_excerpt(" · ".join(row.cells.values()), MAX_EXCERPT_LENGTH),
         )
-        for row in rows[:HEADER_CANDIDATE_COUNT]
+        for row in rows[:CANDIDATE_ROW_COUNT]
     ]

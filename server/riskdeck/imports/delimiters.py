@@ -8,8 +8,9 @@ import re
 from io import StringIO
 from itertools import islice
 
-from riskdeck.imports.headers import HEADER_CANDIDATE_COUNT, match_headers
+from riskdeck.imports.headers import match_headers
 from riskdeck.imports.list_markers import match_marker
+from riskdeck.imports.sheets import CANDIDATE_ROW_COUNT
 
 TAB = "\t"
 DELIMITERS = (TAB, ";", ",", "|")
@@ -34,7 +35,7 @@ def detect_delimiter(text: str) -> str | None:
 
 def parse_sample(text: str, delimiter: str) -> list[list[str]]:
     records = csv.reader(StringIO(text[:SAMPLE_LENGTH]), delimiter=delimiter)
-    return list(islice(filter(any, records), HEADER_CANDIDATE_COUNT))
+    return list(islice(filter(any, records), CANDIDATE_ROW_COUNT))
 
 
 def is_header_record(fields: list[str]) -> bool:

@@ -12,9 +12,10 @@ RISK_WORDS = """
 """
 
 # "Name of the risk", "Risk name" and "Risikoname" all reduce to "name".
-STOP_WORDS = "of the des du de la del do van het av"
+STOP_WORDS = "of the des du de la del di do van het av"
 
-# "risk" stands for a header that is only a risk word, in any language.
+# "risk" stands for a header that is only a risk word, in any language. The words before it
+# mean "title"; those after it are weaker evidence.
 TITLE_WORDS = """
     title titel titre intitulé libellé título titolo tittel tytuł заголовок τίτλος 标题 標題
     タイトル risk name event summary threat hazard scenario issue identified potential key

@@ -5,11 +5,11 @@ import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import Enum, auto
+from itertools import islice
 
 from riskdeck.imports import header_words
-from riskdeck.imports.sheets import Row
+from riskdeck.imports.sheets import CANDIDATE_COLUMN_COUNT, CANDIDATE_ROW_COUNT, Row
 
-HEADER_CANDIDATE_COUNT = 30
 MAX_HEADER_LENGTH = 80
 
 
@@ -25,6 +25,12 @@ class HeaderMatch:
     role: ColumnRole
     rank: int
     has_risk_word: bool
+
+    @property
+    def is_explicit_title(self) -> bool:
+        """Whether the header says "Title" or "Risk", rather than only "Name" or "Threat"."""
+        is_title_word = self.rank < WORDS_BY_ROLE[ColumnRole.TITLE].index("risk")
+        return self.role is ColumnRole.TITLE and (is_title_word or self.has_risk_word)
 
 
 def fold_text(text: str) -> str:
@@ -66,7 +72,8 @@ def match_label(label: str) -> HeaderMatch | None:
 
 
 def match_headers(texts: Iterable[str]) -> set[HeaderMatch]:
-    return {match for text in texts if (match := match_header(text))}
+    candidate_texts = islice(texts, CANDIDATE_COLUMN_COUNT)
+    return {match for text in candidate_texts if (match := match_header(text))}
 
 
 def score_header_row(row: Row) -> int:
@@ -80,7 +87,7 @@ def score_header_row(row: Row) -> int:
 def find_header_row(rows: list[Row]) -> Row | None:
     candidates = []
     max_cell_count = 0
-    for row in rows[:HEADER_CANDIDATE_COUNT]:
+    for row in rows[:CANDIDATE_ROW_COUNT]:
         # One recognised word may be a value, unless its row is the widest so far.
         min_match_count = 1 if len(row.cells) > max_cell_count else 2
         if len(match_headers(row.cells.values())) >= min_match_count:

@@ -9,7 +9,7 @@ MARKER_PATTERN = re.compile(
     (?: [•◦▪▫■□●○‣⁃·・►▶➢➤→✓✔☐☑\uf0a7\uf0b7]   # the last two are Word's symbol-font bullets
       | [-–—*+] (?=\s)
       | - (?=[^\W\d])                          # "-Fire", but not "-5% margin"
-      | \(? \d{1,4} (?:\.\d+)* [.)] (?!\d)     # "1.", "(1)" and "1.2.", but not "3.5 tonne van"
+      | \(? \d{1,4} (?:\.\d+){0,4} [.)] (?!\d) # "1.", "(1)" and "1.2.", but not "3.5 tonne van"
       | （? \d{1,4} [）、．]
     ) \s* (?: \[[ xX]\] \s* )?                 # a Markdown checkbox
     """,
@@ -17,7 +17,7 @@ MARKER_PATTERN = re.compile(
 )
 # "a)", "iv.", "1.2", "1 -" and Word's "o" can also start a title, as in "E. coli outbreak".
 AMBIGUOUS_MARKER_PATTERN = re.compile(
-    r"(?:\(?(?:[a-zA-Z]|[ivx]+|[IVX]+)[.)]|\d+(?:\.\d+)+|\d{1,3} ?[-–:]|o)\s+"
+    r"(?:\(?(?:[a-zA-Z]|[ivx]+|[IVX]+)[.)]|\d+(?:\.\d+){1,4}|\d{1,3} ?[-–:]|o)\s+"
 )
 
 

@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Form
 
 from riskdeck.accounts.dependencies import get_current_user
-from riskdeck.body_limit import MAX_UPLOAD_SIZE, UPLOAD_TOO_LARGE_DETAIL
+from riskdeck.body_limit import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD_SIZE, UPLOAD_TOO_LARGE_DETAIL
 from riskdeck.database import DatabaseSession
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.imports import service
@@ -17,7 +17,12 @@ router = APIRouter(tags=["libraries"])
 executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="import")
 
 
-@router.post("/libraries/import", dependencies=[Depends(get_current_user)])
+@router.post(
+    "/libraries/import",
+    dependencies=[Depends(get_current_user)],
+    # The default refuses pasted text over 1 MB without naming a limit. The body limit names one.
+    form_limits={"max_part_size": MAX_UPLOAD_SIZE + MULTIPART_OVERHEAD_SIZE},
+)
 async def preview_import(
     body: Annotated[ImportInput, Form(media_type="multipart/form-data")], session: DatabaseSession
 ) -> ImportPreview:

@@ -6,6 +6,9 @@ from dataclasses import dataclass
 
 MAX_ROW_COUNT = 10_000
 MAX_CELL_COUNT = 200_000
+# Only this many non-blank rows can be the header, and this many non-blank columns be suggested.
+CANDIDATE_ROW_COUNT = 30
+CANDIDATE_COLUMN_COUNT = 100
 
 # Terminal colour codes, control characters other than line breaks and tabs, soft hyphens,
 # zero-width spaces, byte-order marks and lone surrogates.
@@ -61,9 +64,9 @@ def format_cell(value: object) -> str:
 
 
 def group_by_column(rows: Iterable[Row]) -> dict[int, list[str]]:
-    """Map each column index, in ascending order, to the column's non-empty texts."""
+    """Map each candidate column's index, in ascending order, to its non-empty texts."""
     columns: dict[int, list[str]] = {}
     for row in rows:
         for column_index, text in row.cells.items():
             columns.setdefault(column_index, []).append(text)
-    return dict(sorted(columns.items()))
+    return dict(sorted(columns.items())[:CANDIDATE_COLUMN_COUNT])

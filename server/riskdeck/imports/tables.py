@@ -65,13 +65,13 @@ def map_columns(table: Table, options: ImportOptions) -> ColumnMapping:
     description_index = options.description_column_index
     category_index = options.category_column_index
     if title_index is None:
-        title_index = suggester.suggest_title({description_index, category_index})
+        title_index = suggester.suggest_title_column({description_index, category_index})
     if description_index is None:
-        description_index = suggester.suggest_optional(
+        description_index = suggester.suggest_optional_column(
             ColumnRole.DESCRIPTION, title_index, {category_index}
         )
     if category_index is None:
-        category_index = suggester.suggest_optional(
+        category_index = suggester.suggest_optional_column(
             ColumnRole.CATEGORY, title_index, {description_index}
         )
     return ColumnMapping(

@@ -5,7 +5,7 @@ import re
 from collections.abc import Iterator
 from io import StringIO
 
-import charset_normalizer
+from charset_normalizer import from_bytes
 
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.imports.delimiters import TAB, detect_delimiter
@@ -13,20 +13,24 @@ from riskdeck.imports.list_markers import remove_list_markers
 from riskdeck.imports.sheets import Sheet, create_sheet
 
 # With more candidates, charset_normalizer mistakes short Windows-1252 files for other code pages.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+ENCODINGS = ["utf_8", "utf_16", "cp1252", "gb2312"]
+# The default of 0.2 rejects short texts that are dense with accents or emoji.
+MAX_MESS_RATIO = 0.5
 SHEET_NAME = "Sheet 1"
 NOT_TEXT_DETAIL = "This file's format or text encoding cannot be read. Save it as XLSX or CSV UTF-8"
 
 # PDF, RTF, HTML and XML documents decode as text, but their lines are not rows.
 DOCUMENT_PATTERN = re.compile(r"\s*(?:%PDF|\{\\rtf|<(?:\?xml|!doctype|html|table))", re.IGNORECASE)
 # A code fence, a horizontal rule, or the rule below a table's header.
-MARKDOWN_RULE_PATTERN = re.compile(r"^(?:```\w*|[|: ]*+---[-|: ]*)$", re.MULTILINE)
+MARKDOWN_RULE_PATTERN = re.compile(r"^(?:```\w*|[|: ]*+-[-|: ]*)$", re.MULTILINE)
 # CSV exports, including Riskdeck's, put an apostrophe before text that looks like a formula.
 FORMULA_ESCAPE_PATTERN = re.compile(r"'+[=+\-@]")
 
 
 def decode_text(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=MAX_MESS_RATIO)
+    # `matches.best()` ranks Windows-1252 above valid UTF-8 for some short texts.
+    match = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
     if match is None or DOCUMENT_PATTERN.match(str(match)):
         raise ApiError(ErrorCode.INVALID_INPUT, NOT_TEXT_DETAIL)
     return str(match)
@@ -37,7 +41,8 @@ def read_text(text: str) -> Sheet:
     if delimiter := detect_delimiter(text):
         return create_sheet(SHEET_NAME, parse_records(text, delimiter))
     # A list is parsed too, because a spreadsheet quotes the cells of a single column.
-    sheet = create_sheet(SHEET_NAME, ([" ".join(fields)] for fields in parse_records(text, TAB)))
+    records = ([" ".join(fields).strip()] for fields in parse_records(text, TAB))
+    sheet = create_sheet(SHEET_NAME, records)
     remove_list_markers(sheet.rows)
     return sheet
 

@@ -11,7 +11,7 @@ from dataclasses import asdict
 from enum import IntEnum
 from io import BytesIO
 
-from python_calamine import CalamineError, CalamineWorkbook, PasswordError, SheetVisibleEnum
+from python_calamine import CalamineError, CalamineWorkbook, SheetVisibleEnum
 
 from riskdeck.imports.sheets import Row, Sheet, create_sheet
 
@@ -23,16 +23,13 @@ CellRange = tuple[tuple[int, int], tuple[int, int]]
 class ExitCode(IntEnum):
     SUCCESS = 0
     UNREADABLE = 10
-    PASSWORD_PROTECTED = 11
-    TOO_LARGE = 12
+    TOO_LARGE = 11
 
 
 def convert_workbook() -> ExitCode:
     try:
         sheets = read_sheets(sys.stdin.buffer.read())
         sys.stdout.write(json.dumps([asdict(sheet) for sheet in sheets]))
-    except PasswordError:
-        return ExitCode.PASSWORD_PROTECTED
     except MemoryError:
         return ExitCode.TOO_LARGE
     except CalamineError as error:

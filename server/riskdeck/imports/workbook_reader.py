@@ -23,6 +23,8 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of XLS files and of encrypted XLSX files.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 WORKBOOK_SIGNATURES = (ZIP_SIGNATURE, COMPOUND_FILE_SIGNATURE)
+# Given bytes rather than a path, calamine reports an encrypted workbook as an unknown format.
+ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 
 UNREADABLE_DETAIL = "This file is damaged or is not an Excel workbook. Save it again as XLSX or CSV"
 PASSWORD_DETAIL = "This workbook is password-protected. Save a copy without the password"
@@ -39,6 +41,8 @@ SHEETS_ADAPTER = TypeAdapter(list[Sheet])
 
 
 def read_workbook(content: bytes) -> list[Sheet]:
+    if content.startswith(COMPOUND_FILE_SIGNATURE) and ENCRYPTED_STREAM_NAME in content:
+        raise ApiError(ErrorCode.INVALID_INPUT, PASSWORD_DETAIL)
     if content.startswith(ZIP_SIGNATURE):
         check_unpacked_size(content)
     try:
@@ -54,8 +58,6 @@ def read_workbook(content: bytes) -> list[Sheet]:
 
     if process.returncode == ExitCode.SUCCESS:
         return SHEETS_ADAPTER.validate_json(process.stdout)
-    if process.returncode == ExitCode.PASSWORD_PROTECTED:
-        raise ApiError(ErrorCode.INVALID_INPUT, PASSWORD_DETAIL)
     if process.returncode in (ExitCode.TOO_LARGE, -signal.SIGABRT):
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, TOO_LARGE_DETAIL)
     raise ApiError(ErrorCode.INVALID_INPUT, UNREADABLE_DETAIL)
