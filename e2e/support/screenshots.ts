@@ -1,0 +1,46 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { PROJECT_DIRECTORY } from './environment';
+import { emulatePhone, SMALL_PHONE, STANDARD_PHONE } from './phones';
+
+const CAPTURE_INTERVAL_MS = 200;
+// A spinner never settles, so the last capture is kept.
+const MAX_CAPTURE_COUNT = 6;
+
+/** Writes `screenshots/<size>/<name>.png` for both phones, and checks each with axe. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const phone of [SMALL_PHONE, STANDARD_PHONE]) {
+    const size = `${phone.viewport.width}x${phone.viewport.height}`;
+    await emulatePhone(page, phone);
+    await saveSettledScreenshot(
+      page,
+      path.join(PROJECT_DIRECTORY, 'screenshots', size, `${name}.png`),
+    );
+    // A soft assertion fails the test but lets it capture its remaining screens.
+    expect.soft(await findSeriousViolations(page), `axe findings on ${size}/${name}`).toEqual([]);
+  }
+}
+
+/** Reanimated animates from JavaScript, so only two equal captures show that it has finished. */
+async function saveSettledScreenshot(page: Page, filePath: string): Promise<void> {
+  let previousImage: Buffer | undefined;
+  for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
+    await sleep(CAPTURE_INTERVAL_MS);
+    const image = await page.screenshot({ path: filePath });
+    if (previousImage?.equals(image)) {
+      return;
+    }
+    previousImage = image;
+  }
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode runs in the page itself. The default opens a second tab for each analysis.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+}
