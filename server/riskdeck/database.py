@@ -6,12 +6,13 @@ this order: user, library, review, round, member.
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends, Request
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -56,3 +57,8 @@ async def open_session(session_factory: SessionFactoryDependency) -> AsyncIterat
 
 # The "function" scope releases the connection when the handler returns, so streams hold none.
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+
+def select_columns(*columns: Any) -> Select[*tuple[Any, ...]]:
+    """SQLModel's `select` for more than the four columns that its type overloads allow."""
+    return Select(*columns)

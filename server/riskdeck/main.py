@@ -21,6 +21,7 @@ from riskdeck.libraries.router import router as libraries_router
 from riskdeck.libraries.seeding import seed_built_in_libraries
 from riskdeck.members.router import router as members_router
 from riskdeck.reminders.router import router as reminders_router
+from riskdeck.reports.router import router as reports_router
 from riskdeck.request_logging import RequestLogMiddleware, configure_logging
 from riskdeck.responses.router import router as responses_router
 from riskdeck.results.router import router as results_router
@@ -43,6 +44,7 @@ ROUTERS = [
     join_page_router,
     reminders_router,
     actions_router,
+    reports_router,
 ]
 
 

@@ -1,4 +1,4 @@
-from riskdeck.database import open_connection_pool
+from riskdeck.database import get_session_factory, open_connection_pool
 from tests.support.accounts import read_error
 from tests.support.database import get_database_url
 
@@ -11,7 +11,7 @@ async def test_health_succeeds_when_database_answers(client):
 
 async def test_health_fails_when_database_does_not_answer(app, client, monkeypatch):
     async with open_connection_pool(get_database_url("riskdeck_test_missing")) as session_factory:
-        monkeypatch.setattr(app.state, "session_factory", session_factory)
+        monkeypatch.setitem(app.dependency_overrides, get_session_factory, lambda: session_factory)
 
         response = await client.get("/health")
 

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from riskdeck.accounts.models import User
 from riskdeck.clock import get_current_time
+from riskdeck.database import select_columns
 from riskdeck.mail.enums import EmailStatus
 from riskdeck.mail.models import QUEUED_EMAIL_TIMEOUT, EmailLog
 from riskdeck.members.enums import MemberRole, MemberStatus
@@ -29,7 +30,7 @@ async def list_members(
 ) -> list[Member]:
     """Return the owner, then participants in order of joining, then invitations."""
     query = (
-        select(
+        select_columns(
             ReviewMember.id,
             ReviewMember.role,
             ReviewMember.invited_at,

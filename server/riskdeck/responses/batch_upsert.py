@@ -5,9 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Boolean, SmallInteger, Uuid, bindparam
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlmodel import col, func, select
+from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from riskdeck.database import select_columns
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.responses.models import RiskResponse
 from riskdeck.responses.schemas import ResponseInput
@@ -29,7 +30,9 @@ def build_upsert_statement() -> Insert:
         .render_derived()
     )
     rows_in_deck = (
-        select(bindparam("target_user_id", type_=Uuid), RoundRisk.round_id, *batch.c, func.now())
+        select_columns(
+            bindparam("target_user_id", type_=Uuid), RoundRisk.round_id, *batch.c, func.now()
+        )
         .join_from(batch, RoundRisk, col(RoundRisk.risk_id) == batch.c.risk_id)
         .where(RoundRisk.round_id == bindparam("target_round_id"))
     )

@@ -1,18 +1,20 @@
 """Sums a round's submissions in the database, so individual ratings never reach this process."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Integer, Uuid, bindparam, column, true
 from sqlalchemy.dialects.postgresql import array
-from sqlmodel import func, select
+from sqlmodel import func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from riskdeck.database import select_columns
 from riskdeck.responses.models import Submission
 from riskdeck.responses.schemas import MAX_RATING, MIN_RATING
 from riskdeck.results.scoring import RatingTotals
 
 
-def build_histogram(rating_column: ColumnElement[int]) -> array[int]:
+def build_histogram(rating_column: ColumnElement[int]) -> ColumnElement[Any]:
     ratings = range(MIN_RATING, MAX_RATING + 1)
     return array([func.count().filter(rating_column == rating) for rating in ratings])
 
@@ -24,7 +26,7 @@ RATING_ROWS = (
 )
 PRODUCT = RATING_ROWS.c.likelihood * RATING_ROWS.c.impact
 TOTALS_QUERY = (
-    select(
+    select_columns(
         RATING_ROWS.c.risk_id,
         build_histogram(RATING_ROWS.c.likelihood),
         build_histogram(RATING_ROWS.c.impact),
@@ -40,4 +42,4 @@ TOTALS_QUERY = (
 async def aggregate_ratings(session: AsyncSession, round_id: UUID) -> dict[UUID, RatingTotals]:
     """Return the totals, by risk id, of every risk that at least one submission rates."""
     rows = await session.exec(TOTALS_QUERY, params={"round_id": round_id})
-    return {risk_id: RatingTotals(*totals) for risk_id, *totals in rows}
+    return {row[0]: RatingTotals(*row[1:]) for row in rows}

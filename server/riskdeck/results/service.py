@@ -81,7 +81,7 @@ async def store_results(
 
 async def get_previous_scores(session: AsyncSession, review_round: Round) -> dict[str, float]:
     query = (
-        select(RoundResults.scores_by_risk_id)
+        select(col(RoundResults.scores_by_risk_id))
         .join(Round)
         .where(Round.review_id == review_round.review_id, Round.number == review_round.number - 1)
     )

@@ -6,6 +6,7 @@ from sqlmodel import col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from riskdeck.actions.models import Action
+from riskdeck.database import select_columns
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.libraries.models import RiskItem
 from riskdeck.members.enums import MemberRole
@@ -31,13 +32,14 @@ async def list_review_summaries(session: AsyncSession, user_id: UUID) -> list[Re
         .where(Action.assignee_id == ReviewMember.id, ~col(Action.is_completed))
         .scalar_subquery()
     )
-    rows = await session.exec(
-        select(Review, Round, ReviewMember.role, has_submission, open_action_count)
+    query = (
+        select_columns(Review, Round, ReviewMember.role, has_submission, open_action_count)
         .join_from(ReviewMember, Review)
         .join(Round, IS_CURRENT_ROUND)
         .where(ReviewMember.user_id == user_id)
         .order_by(col(Review.status) == ReviewStatus.ARCHIVED, col(Review.created_at).desc())
     )
+    rows = await session.exec(query)
     return [
         ReviewSummary(
             **dict(build_review_fields(review, current_round, role)),

@@ -61,6 +61,11 @@ class Team:
         read_json(await self.put_answers(account, *answers))
         return await account.post_json(f"{self.round_path}/submit")
 
+    async def submit_ratings(self, *answers):
+        """Have the first members each submit one of `answers`, for the first card."""
+        for account, answer in zip(self.members, answers, strict=False):
+            await self.submit_answers(account, answer)
+
     async def post_risk(self, account, title, risk_id=None):
         body = {"id": risk_id or str(uuid4()), "title": title}
         return await account.post(f"{self.round_path}/risks", json=body)
@@ -69,6 +74,18 @@ class Team:
         risk = read_json(await self.post_risk(account, title))
         self.risk_ids.append(risk["id"])
         return risk
+
+    async def retire_risk(self, risk_id):
+        return await self.owner.post_json(f"{self.review_path}/risks/{risk_id}/retire")
+
+    async def restore_risk(self, risk_id):
+        return await self.owner.post_json(f"{self.review_path}/risks/{risk_id}/restore")
+
+    async def leave_review(self, account):
+        await account.post_json(f"{self.review_path}/leave")
+
+    async def archive_review(self):
+        return await self.owner.post_json(f"{self.review_path}/archive")
 
     async def close_round(self):
         return await self.owner.post_json(f"{self.round_path}/close")
@@ -83,11 +100,23 @@ class Team:
         self.risk_ids = [risk["id"] for risk in await self.get_deck()]
         return next_round
 
+    async def advance_round(self):
+        await self.close_round()
+        return await self.start_next_round()
+
     async def get_review(self):
         return await self.owner.get_json(self.review_path)
 
     async def get_round(self):
         return (await self.get_review())["currentRound"]
+
+    async def get_progress(self):
+        """Return n and m of the current round's "n of m submitted"."""
+        current_round = await self.get_round()
+        return current_round["submittedCount"], current_round["memberCount"]
+
+    async def get_deck_titles(self):
+        return [risk["title"] for risk in await self.get_deck()]
 
     async def get_deck(self):
         return await self.owner.get_json(f"{self.round_path}/risks")
@@ -95,8 +124,22 @@ class Team:
     async def get_results(self):
         return await self.owner.get_json(f"{self.round_path}/results")
 
+    async def get_first_risk_result(self):
+        """Return the result for the first card of the deck."""
+        risks = (await self.get_results())["risks"]
+        return next(risk for risk in risks if risk["riskId"] == self.risk_ids[0])
+
+    async def get_published_count(self):
+        return (await self.get_results())["publishedSubmissionCount"]
+
     async def get_responses(self, account):
         return await account.get_json(f"{self.round_path}/responses")
+
+    async def get_answers(self, account):
+        return [
+            (response["likelihood"], response["impact"]) if response["relevant"] else NOT_RELEVANT
+            for response in (await self.get_responses(account))["responses"]
+        ]
 
 
 async def insert_library(session_factory, owner, risk_titles):
