@@ -1,0 +1,71 @@
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useAccount } from './dataLayer';
+import { useFormMutation, type FormMutation, type Mutation } from './mutation';
+import { previewImport, type ImportRequest } from '../api/imports';
+import {
+  createLibrary,
+  deleteLibrary,
+  fetchLibraries,
+  fetchLibrary,
+  updateLibrary,
+} from '../api/libraries';
+import type { ImportPreview, Library, LibraryInput, LibrarySummary } from '../api/types';
+import { queryKeys } from '../stores/cache/queryKeys';
+import { applyServerChange, removeListItem, replaceQueryData } from '../stores/cache/queryUpdates';
+
+/** The user's own libraries, then the built-in ones. */
+export function useLibraries(): UseQueryResult<LibrarySummary[]> {
+  const { client } = useAccount();
+  return useQuery({ queryKey: queryKeys.libraries(), queryFn: () => fetchLibraries(client) });
+}
+
+/** Fetches nothing while `libraryId` is undefined. */
+export function useLibrary(libraryId: string | undefined): UseQueryResult<Library> {
+  const { client } = useAccount();
+  return useQuery({
+    queryKey: queryKeys.library(libraryId),
+    queryFn: libraryId ? () => fetchLibrary(client, libraryId) : skipToken,
+  });
+}
+
+async function storeLibrary(queryClient: QueryClient, library: Library): Promise<void> {
+  const { risks, ...summary } = library;
+  await replaceQueryData(queryClient, queryKeys.library(library.id), library);
+  // The server lists the most recently saved library first.
+  await applyServerChange(queryClient, queryKeys.libraries(), (summaries) => [
+    summary,
+    ...summaries.filter(({ id }) => id !== library.id),
+  ]);
+}
+
+/** Replaces the library `libraryId`, or creates one if that is undefined. */
+export function useSaveLibrary(libraryId?: string): FormMutation<LibraryInput, Library> {
+  const { client, queryClient } = useAccount();
+  return useFormMutation({
+    mutationFn: (input) =>
+      libraryId ? updateLibrary(client, libraryId, input) : createLibrary(client, input),
+    onSuccess: (library) => storeLibrary(queryClient, library),
+  });
+}
+
+export function useDeleteLibrary(): Mutation<{ libraryId: string }> {
+  const { client, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: ({ libraryId }) => deleteLibrary(client, libraryId),
+    onSuccess: (_output, { libraryId }) =>
+      removeListItem(queryClient, queryKeys.libraries(), libraryId),
+  });
+}
+
+/** Saves nothing. Call it again with a `layout` when the user changes a sheet, row or column. */
+export function usePreviewImport(): FormMutation<ImportRequest, ImportPreview> {
+  const { client } = useAccount();
+  return useFormMutation({ mutationFn: (request) => previewImport(client, request) });
+}
