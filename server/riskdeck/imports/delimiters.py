@@ -8,7 +8,7 @@ import re
 from io import StringIO
 from itertools import islice
 
-from riskdeck.imports.headers import match_headers
+from riskdeck.imports.headers import ColumnRole, match_headers
 from riskdeck.imports.list_markers import match_marker
 from riskdeck.imports.sheets import CANDIDATE_ROW_COUNT
 
@@ -23,9 +23,11 @@ PROSE_CONTINUATION_PATTERN = re.compile(r' (?!")|\d{3}\b')
 def detect_delimiter(text: str) -> str | None:
     """Return the field delimiter of `text`, or None if `text` is a plain list."""
     samples = {delimiter: parse_sample(text, delimiter) for delimiter in DELIMITERS}
-    for delimiter, records in samples.items():
-        if any(is_header_record(fields) for fields in records):
-            return delimiter
+    # The earliest header decides, since a later cell can list header words too.
+    for record_index in range(CANDIDATE_ROW_COUNT):
+        for delimiter, records in samples.items():
+            if record_index < len(records) and is_header_record(records[record_index]):
+                return delimiter
     for delimiter in (";", ","):
         records = samples[delimiter]
         if sum(is_csv_record(fields) for fields in records) > len(records) / 2:
@@ -39,7 +41,8 @@ def parse_sample(text: str, delimiter: str) -> list[list[str]]:
 
 
 def is_header_record(fields: list[str]) -> bool:
-    return len(match_headers(fields)) > 1
+    matches = match_headers(fields)
+    return len(matches) > 1 and any(match.role is not ColumnRole.OTHER for match in matches)
 
 
 def is_csv_record(fields: list[str]) -> bool:

@@ -3,6 +3,7 @@
 from itertools import pairwise
 
 from riskdeck.imports import header_words
+from riskdeck.imports.columns import is_identifier
 from riskdeck.imports.headers import MAX_HEADER_LENGTH, fold_text
 from riskdeck.imports.sheets import Row
 
@@ -21,7 +22,7 @@ def split_footer(rows: list[Row]) -> tuple[list[Row], list[Row]]:
     while len(blocks) > 1 and is_footer_block(blocks[-1], table_cell_counts):
         blocks.pop()
     data_rows = [row for block in blocks for row in block]
-    while len(data_rows) > 1 and is_labelled_footer(data_rows[-1:], table_cell_counts):
+    while len(data_rows) > 1 and is_footer_row(data_rows[-1]):
         data_rows.pop()
     return data_rows, rows[len(data_rows) :]
 
@@ -36,18 +37,20 @@ def split_at_blank_rows(rows: list[Row]) -> list[list[Row]]:
 
 
 def is_footer_block(block: list[Row], table_cell_counts: set[int]) -> bool:
+    """Return whether the rows after a blank row fill too few cells to continue the table."""
+    cell_count = max(len(row.cells) for row in block)
+    if has_footer_label(block[0]):
+        return cell_count <= LEGEND_CELL_COUNT or cell_count < max(table_cell_counts)
     # Risks that are not yet assessed also fill fewer cells, but rarely as few as half.
-    is_narrow = get_max_cell_count(block) <= min(LEGEND_CELL_COUNT, min(table_cell_counts) / 2)
-    return is_narrow or is_labelled_footer(block, table_cell_counts)
+    return cell_count <= min(LEGEND_CELL_COUNT, min(table_cell_counts) / 2)
 
 
-def is_labelled_footer(block: list[Row], table_cell_counts: set[int]) -> bool:
-    """Return whether `block` starts with a word such as "Legend" and has no full table row."""
-    first_text = next(iter(block[0].cells.values()))
-    label = fold_text(first_text[:MAX_HEADER_LENGTH]).partition(":")[0].strip()
-    max_footer_cell_count = max(LEGEND_CELL_COUNT, max(table_cell_counts) - 1)
-    return label in FOOTER_WORDS and get_max_cell_count(block) <= max_footer_cell_count
+def is_footer_row(row: Row) -> bool:
+    """Return whether a row that touches the table holds only a footer label and numbers."""
+    _, *other_texts = row.cells.values()
+    return has_footer_label(row) and all(is_identifier(text) for text in other_texts)
 
 
-def get_max_cell_count(rows: list[Row]) -> int:
-    return max(len(row.cells) for row in rows)
+def has_footer_label(row: Row) -> bool:
+    first_text, *_ = row.cells.values()
+    return fold_text(first_text[:MAX_HEADER_LENGTH]).partition(":")[0].strip() in FOOTER_WORDS

@@ -41,5 +41,11 @@ def test_last_risk_is_not_a_footer(rows):
     assert get_titles(preview_rows(*TABLE, *rows)) == ["Fire", "Flood", "Key person leaves"]
 
 
+def test_last_risk_that_starts_with_a_footer_word_is_imported():
+    preview = preview_rows(*TABLE, ["Source: one factory", "", "Suppliers"])
+
+    assert get_titles(preview) == ["Fire", "Flood", "Source: one factory"]
+
+
 def test_plain_list_has_no_footer():
     assert get_titles(preview_text("Fire\nFlood\n\nTheft")) == ["Fire", "Flood", "Theft"]

@@ -10,6 +10,7 @@ from tests.support.imports import get_risk_tuples, get_titles, preview_file, pre
         ["Costs rise by £2,000", "A fine of £10,000"],
         ["Supplier fails; no backup", "Server fails; no backup"],
         ["Legal, risk, audit and finance disagree", "Fire"],
+        ["Tasks lack a scope, owner, date, priority or budget", "Fire"],
         ['"Fixed" prices rise', '"Unclosed quotation', "Fire", 'A 5" pipe bursts'],
         ["3.5 tonne van fails", "2 leases overlap", "-5% margin", "E. coli outbreak", "24/7 gap"],
         ["Risk of fire", "Key person risk", "Hazard", "Note: cash is low"],
@@ -59,6 +60,12 @@ def test_rows_without_a_header_are_split_into_columns(delimiter):
     preview = preview_text("\n".join(delimiter.join(row) for row in rows))
 
     assert get_risk_tuples(preview) == rows
+
+
+def test_header_words_inside_a_cell_do_not_change_the_delimiter():
+    preview = preview_text("Risk,Description\nPoor data,Missing; name; type; owner; date")
+
+    assert get_risk_tuples(preview) == [("Poor data", "Missing; name; type; owner; date", "")]
 
 
 def test_decimal_comma_in_pasted_rows_is_not_a_delimiter():
