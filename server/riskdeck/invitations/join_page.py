@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 
 from riskdeck.members.join_codes import JOIN_CODE_LENGTH
@@ -14,7 +14,10 @@ PAGE_HEADERS = {
 router = APIRouter(tags=["invitations"])
 
 
-@router.get("/join/{code}", response_class=HTMLResponse)
+# With HTMLResponse as `response_class`, OpenAPI would describe the errors as HTML too.
+@router.get(
+    "/join/{code}", response_class=Response, responses={200: {"content": {"text/html": {}}}}
+)
 async def get_join_page(code: str, settings: SettingsDependency) -> HTMLResponse:
     """Link to the app's Join screen. Nothing is looked up, so the page reveals no valid code."""
     join_code = normalize_join_code(code)
