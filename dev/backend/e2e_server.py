@@ -22,6 +22,8 @@ KEEP_ALIVE_TIMEOUT_SECONDS = 600
 
 async def serve_backend(database_url: str) -> None:
     listening_socket = socket.create_server((LOOPBACK_HOST, 0))
+    # asyncio leaves Nagle's algorithm on for this socket, which delays each response by 40 ms.
+    listening_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     api_url = f"http://{LOOPBACK_HOST}:{listening_socket.getsockname()[1]}"
     emails: list[ReceivedEmail] = []
 
