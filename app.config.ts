@@ -3,6 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'com.riskdeck.app';
 const BACKGROUND_COLOR = '#0A3649';
 
+// The address is compiled into the bundle, so a release without one must fail to build.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`A release build needs an https:// EXPO_PUBLIC_API_URL, not "${apiUrl}".`);
+}
+
 const config: ExpoConfig = {
   name: 'Riskdeck',
   slug: 'riskdeck',

@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createLibrary,
+  createTeam,
+  createUser,
+  dragByTouch,
+  expect,
+  readData,
+  test,
+  type TestUser,
+} from './support';
+import { addLibraryRisk, chooseImportSample, openLibraries } from './support/libraryScreens';
+
+/** The user's own libraries come first in the list. */
+async function getFirstLibrary(user: TestUser) {
+  const [summary] = await readData(user.api.GET('/libraries'));
+  const options = { params: { path: { library_id: summary!.id } } };
+  return readData(user.api.GET('/libraries/{library_id}', options));
+}
+
+test('acceptance check 10: a custom library with a deleted risk makes a deck of 2', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createUser());
+  await page.getByRole('button', { name: 'New review' }).tap();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Move review');
+  await page.getByRole('button', { name: /^Library/ }).tap();
+  await page.getByRole('button', { name: 'Create library' }).tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Warehouse move');
+  for (const title of ['Stock is lost', 'Leases overlap', 'The permit is late']) {
+    await addLibraryRisk(page, title);
+  }
+  await page.getByRole('button', { name: 'Options for Leases overlap' }).tap();
+  await page.getByRole('menuitem', { name: 'Delete' }).tap();
+  await page.getByRole('button', { name: 'Delete risk' }).tap();
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await page.getByRole('radio', { name: /^Warehouse move/ }).tap();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Move review');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await page.getByRole('button', { name: 'Start swiping' }).tap();
+
+  await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
+});
+
+test('acceptance check 12: a library in use is not deleted', async ({ openApp }) => {
+  const { owner } = await createTeam({ memberCount: 1 });
+  const page = await openApp(owner);
+  await openLibraries(page);
+  await page.getByRole('button', { name: /^Team risks/ }).tap();
+
+  await page.getByRole('button', { name: 'Delete library' }).tap();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete library' }).tap();
+
+  await expect(page.getByText('Library in use')).toBeVisible();
+  expect(await getFirstLibrary(owner)).toMatchObject({ name: 'Team risks', riskCount: 3 });
+});
+
+test('a deleted library leaves the list', async ({ openApp }) => {
+  const user = await createUser();
+  await createLibrary(user);
+  const page = await openApp(user);
+  await openLibraries(page);
+  await page.getByRole('button', { name: /^Team risks/ }).tap();
+
+  await page.getByRole('button', { name: 'Delete library' }).tap();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete library' }).tap();
+
+  await expect(page.getByText('No libraries of your own yet')).toBeVisible();
+});
+
+test('dragging a handle reorders the risks', async ({ openApp }) => {
+  const user = await createUser();
+  await createLibrary(user);
+  const page = await openApp(user);
+  await openLibraries(page);
+  await page.getByRole('button', { name: /^Team risks/ }).tap();
+
+  await dragByTouch(page.getByTestId('drag-handle').first(), { deltaY: 180, pressDurationMs: 300 });
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await expect
+    .poll(async () => (await getFirstLibrary(user)).risks.map(({ title }) => title))
+    .toEqual(['Key person leaves', 'Supplier fails', 'Budget overrun']);
+});
+
+test('a duplicated built-in library is saved as an editable one', async ({ openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user);
+  await openLibraries(page);
+  await page.getByRole('button', { name: /^Startup/ }).tap();
+
+  await page.getByRole('button', { name: 'Duplicate built-in' }).tap();
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await expect
+    .poll(() => getFirstLibrary(user))
+    .toMatchObject({ name: 'Startup (copy)', builtIn: false, riskCount: 30 });
+});
+
+test.describe('import', () => {
+  async function openImport(page: Page) {
+    await openLibraries(page);
+    await page.getByRole('button', { name: 'Create library' }).tap();
+    await page.getByRole('textbox', { name: 'Name' }).fill('Register');
+    await page.getByRole('button', { name: 'Import' }).tap();
+  }
+
+  test('a workbook is saved with the columns that the user chose', async ({ openApp }) => {
+    const user = await createUser();
+    const page = await openApp(user);
+    await openImport(page);
+    await chooseImportSample(page, 'second-sheet-merged-cells.xlsx');
+
+    await page.getByRole('button', { name: /^Category column/ }).tap();
+    await page.getByRole('radio', { name: 'None' }).tap();
+    await page.getByRole('button', { name: 'Category column None' }).waitFor();
+    await page.getByRole('button', { name: 'Add 3 risks' }).tap();
+    await page.getByRole('button', { name: 'Save' }).tap();
+
+    await expect
+      .poll(async () => (await getFirstLibrary(user)).risks.map(({ category }) => category))
+      .toEqual(['', '', '']);
+  });
+
+  test('a pasted list gives one risk for each line', async ({ openApp }) => {
+    const page = await openApp(await createUser());
+    await openImport(page);
+
+    await page.getByRole('textbox', { name: /paste/ }).fill('- Fire, flood or storm\n- Fraud');
+    await page.getByRole('button', { name: 'Preview' }).tap();
+
+    await expect(page.getByText('2 risks found')).toBeVisible();
+    await expect(page.getByText('Fire, flood or storm', { exact: true })).toBeVisible();
+  });
+});

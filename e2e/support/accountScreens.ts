@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+
+import { readSignInCode } from './inbox';
+
+export async function requestSignInCode(page: Page, email: string): Promise<string> {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).tap();
+  await page.getByRole('heading', { name: 'Check your email' }).waitFor();
+  return readSignInCode(email);
+}
+
+export async function signInWithEmail(page: Page, email: string): Promise<void> {
+  const code = await requestSignInCode(page, email);
+  await page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { maxFontScales, sizes, spacing } from '../../theme';
+
+/** The row that every header is laid out in. */
+export function HeaderBar({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Defaults to the Back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <HeaderBar>
+      <View style={styles.side}>
+        {leading ?? (
+          <IconButton icon="chevron-left" label="Back" size={26} onPress={navigation.goBack} />
+        )}
+      </View>
+      {Boolean(title) && (
+        <AppText
+          role="heading"
+          variant="header"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.xs,
+  },
+  // Equal sides keep the title centred. The minimum fits a one-word text button.
+  side: { flexDirection: 'row', flexGrow: 1, flexBasis: 0, minWidth: 92 },
+  trailing: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { colors, spacing } from '../../theme';
+
+interface TitleBlockProps extends PropsWithChildren {
+  title: string;
+}
+
+/** The full-width band at the top of a `ScreenScrollView` or `ScreenList`. */
+export function TitleBlock({ title, children }: TitleBlockProps): ReactElement {
+  return (
+    <View style={styles.block}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins cancel the screen padding.
+  block: {
+    gap: spacing.xs,
+    marginTop: -spacing.lg,
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.lg + spacing.xs,
+    backgroundColor: colors.divider,
+  },
+});

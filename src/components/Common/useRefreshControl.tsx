@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+import { colors } from '../../theme';
+
+export type RefreshHandler = () => Promise<unknown>;
+
+/** Pull to refresh. The indicator follows the user's pull only, not background refetches. */
+export function useRefreshControl(
+  onRefresh: RefreshHandler | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const handleRefresh = (): void => {
+    setIsRefreshing(true);
+    void onRefresh().finally(() => setIsRefreshing(false));
+  };
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.link}
+      colors={[colors.link]}
+      progressBackgroundColor={colors.panel}
+    />
+  );
+}

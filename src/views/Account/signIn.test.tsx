@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSession } from '../../testing/device';
+import { createErrorBody, createUser } from '../../testing/factories';
+import { fillInput, pressButton } from '../../testing/interactions';
+import { renderApp } from '../../testing/renderApp';
+
+const email = 'alex@example.com';
+
+async function renderVerifyCode() {
+  const { api } = await renderApp({
+    isSignedIn: false,
+    initialRoute: 'VerifyCode',
+    params: { email },
+  });
+  api.onPost('/auth/code').reply(204);
+  api.onPost('/auth/verify').reply(401, createErrorBody('code_not_valid', 'Code not valid'));
+  return api;
+}
+
+test('the address is trimmed and lower-cased', async () => {
+  const { api } = await renderApp({ isSignedIn: false });
+  api.onPost('/auth/code').reply(204);
+
+  await fillInput('Email', ' Alex@Example.com ');
+  await pressButton('Send me a code');
+
+  expect(api.getBodies('POST /auth/code')).toEqual([{ email: 'alex@example.com' }]);
+});
+
+test('an incomplete address gets a message and stays in the field', async () => {
+  await renderApp({ isSignedIn: false });
+
+  await fillInput('Email', 'alex@');
+  await pressButton('Send me a code');
+
+  expect(screen.getByText('Enter your email address, such as name@company.com.')).toBeVisible();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('alex@');
+});
+
+test('a code email that fails is reported by the field', async () => {
+  const { api } = await renderApp({ isSignedIn: false });
+  api
+    .onPost('/auth/code')
+    .reply(502, createErrorBody('email_not_sent', 'Email not sent, try again'));
+
+  await fillInput('Email', email);
+  await pressButton('Send me a code');
+
+  expect(screen.getByText('Email not sent, try again')).toBeVisible();
+});
+
+test('the sixth digit signs in without a button', async () => {
+  const api = await renderVerifyCode();
+  api.onPost('/auth/verify').reply(200, createSession(createUser()));
+
+  await fillInput('Sign-in code', '482913');
+
+  expect(await screen.findByText('No reviews yet')).toBeVisible();
+});
+
+test('a pasted code may contain spaces', async () => {
+  const api = await renderVerifyCode();
+
+  await fillInput('Sign-in code', ' 482 913 ');
+
+  expect(api.getBodies('POST /auth/verify')).toEqual([{ email, code: '482913' }]);
+});
+
+test('a wrong code shows "Code not valid"', async () => {
+  await renderVerifyCode();
+
+  await fillInput('Sign-in code', '000000');
+
+  expect(screen.getByText('Code not valid')).toBeVisible();
+});
+
+test('typing after a wrong code starts a new one', async () => {
+  await renderVerifyCode();
+  await fillInput('Sign-in code', '000000');
+
+  await fillInput('Sign-in code', '0000004');
+
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('4');
+});
+
+test('"Resend code" requests a code for the same address', async () => {
+  const api = await renderVerifyCode();
+
+  await pressButton('Resend code');
+
+  expect(api.getBodies('POST /auth/code')).toEqual([{ email }]);
+});
+
+test('a code that did not reach the server can be sent again without retyping', async () => {
+  const api = await renderVerifyCode();
+  api.isReachable = false;
+  await fillInput('Sign-in code', '482913');
+  api.isReachable = true;
+
+  await pressButton('Try again');
+
+  expect(api.getBodies('POST /auth/verify')).toEqual([{ email, code: '482913' }]);
+});
