@@ -8,8 +8,10 @@ from riskdeck.responses.models import RiskResponse, Submission
 from tests.support.accounts import read_error, read_json
 from tests.support.actions import create_action, get_member_id
 from tests.support.invitations import post_invites
+from tests.support.locks import wait_for_blocked_transactions
 from tests.support.rows import dump_database, read_column
 from tests.support.sign_in import post_code_request, sign_in
+from tests.support.streams import connect_stream, serve_app
 
 
 async def delete_account(account):
@@ -157,12 +159,22 @@ async def test_members_of_each_others_reviews_can_delete_concurrently(create_tea
         ("POST", "/libraries", {"name": "Own", "risks": []}),
     ],
 )
-async def test_write_during_deletion_is_unauthorized(account, session, method, path, body):
+async def test_write_during_deletion_is_unauthorized(
+    account, session, session_factory, method, path, body
+):
     await delete_user(session, await session.get_one(User, account.id))
     write = asyncio.create_task(account.request(method, path, json=body))
-    # The request authenticates, then blocks on the uncommitted deletion.
-    await asyncio.wait([write], timeout=0.2)
+    await wait_for_blocked_transactions(session_factory, expected_count=1)
 
     await session.commit()
 
     assert read_error(await write) == (401, "unauthorized")
+
+
+async def test_deletion_ends_open_stream(app, team):
+    async with serve_app(app) as url, connect_stream(url, team.owner, team.round_id) as stream:
+        await stream.read_initial_events()
+
+        await delete_account(team.owner)
+
+        assert await stream.read_remaining_events() == []

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.accounts import read_error, read_json
 from tests.support.actions import create_action, get_member_id, list_actions, post_action
+from tests.support.streams import connect_stream, serve_app
 
 
 @pytest.fixture
@@ -115,3 +116,12 @@ async def test_invalid_field_is_refused(team, fields, expected_detail):
 
     assert read_error(response) == (422, "invalid_input")
     assert response.json()["detail"] == expected_detail
+
+
+async def test_new_action_is_announced_on_stream(app, team):
+    async with serve_app(app) as url, connect_stream(url, team.owner, team.round_id) as stream:
+        initial_events = await stream.read_initial_events()
+
+        await create_action(team, team.participant)
+
+        assert await stream.read_event() == ("progress", initial_events["progress"])

@@ -1,6 +1,10 @@
+import asyncio
+
 from tests.support.accounts import read_error, read_json
 from tests.support.emails import get_html_body, get_recipients, get_text_body
 from tests.support.invitations import get_invite_statuses, post_invites
+from tests.support.polling import wait_until
+from tests.support.streams import connect_stream, serve_app
 
 
 async def test_single_invite_is_sent_inside_request(team):
@@ -110,3 +114,16 @@ async def test_archived_review_refuses_invites(team):
     await team.owner.post_json(f"{team.review_path}/archive")
 
     assert read_error(await post_invites(team, "sam@example.com")) == (409, "review_archived")
+
+
+async def test_background_failure_is_announced_on_stream(app, team, smtp_sink):
+    smtp_sink.hang_connections()
+    invite_request = asyncio.create_task(post_invites(team, "kim@example.com", "sam@example.com"))
+    await wait_until(lambda: smtp_sink.hanging_count == 2)
+    async with serve_app(app) as url, connect_stream(url, team.owner, team.round_id) as stream:
+        initial_events = await stream.read_initial_events()
+
+        smtp_sink.accept_messages()
+        await invite_request
+
+        assert await stream.read_event() == ("progress", initial_events["progress"])

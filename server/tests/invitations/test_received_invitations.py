@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.accounts import read_error, read_json
 from tests.support.invitations import get_invite_statuses, post_invites
+from tests.support.locks import race_requests
 
 
 @pytest.fixture
@@ -74,12 +75,17 @@ async def test_invitation_to_another_address_is_not_found(team, invitation_id, o
     assert read_error(response) == (404, "not_found")
 
 
-async def test_withdrawn_invitation_cannot_be_accepted(team, account, invitation_id):
-    read_json(await team.owner.delete(f"{team.review_path}/members/{invitation_id}"))
+async def test_invitation_withdrawn_during_acceptance_is_not_found(
+    team, account, invitation_id, session_factory
+):
+    _withdrawal, acceptance = await race_requests(
+        session_factory,
+        team.round_id,
+        team.owner.delete(f"{team.review_path}/members/{invitation_id}"),
+        account.post(f"/invitations/{invitation_id}/accept"),
+    )
 
-    response = await account.post(f"/invitations/{invitation_id}/accept")
-
-    assert read_error(response) == (404, "not_found")
+    assert read_error(acceptance) == (404, "not_found")
 
 
 async def test_invitation_to_archived_review_is_not_listed(team, account, invitation_id):
