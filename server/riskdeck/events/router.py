@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Request, Response
 from sse_starlette import EventSourceResponse
 
 from riskdeck.accounts.dependencies import CurrentTokenHash
@@ -12,7 +12,12 @@ SEND_TIMEOUT_SECONDS = 30
 router = APIRouter(tags=["events"])
 
 
-@router.get("/rounds/{round_id}/stream", response_class=EventSourceResponse)
+# With `response_class=EventSourceResponse`, OpenAPI would list errors under its media type too.
+@router.get(
+    "/rounds/{round_id}/stream",
+    response_class=Response,
+    responses={200: {"content": {"text/event-stream": {}}}},
+)
 async def stream_round(
     request: Request, token_hash: CurrentTokenHash, access: MemberRound
 ) -> EventSourceResponse:
