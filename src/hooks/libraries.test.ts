@@ -1,5 +1,6 @@
-import { useDeleteLibrary, useLibraries, useSaveLibrary } from './libraries';
+import { useDeleteLibrary, useLibraries, useLoadLibrary, useSaveLibrary } from './libraries';
 import { useCurrentNotice } from './notices';
+import { advanceTime } from '../testing/device';
 import { createErrorBody, createLibrary } from '../testing/factories';
 import { MockApi } from '../testing/mockApi';
 import { renderHookWithProviders } from '../testing/renderHookWithProviders';
@@ -47,3 +48,23 @@ test('a library in use stays listed, with a notice', async () => {
   await runAction(({ deleteLibrary }) => deleteLibrary({ libraryId: 'library-1' }));
   expect(result.current).toMatchObject({ names: ['Our risks'], message: 'Library in use' });
 });
+
+test.each([
+  [true, 'Renamed elsewhere'],
+  [false, 'Our risks'],
+])(
+  'with isReachable %s, loading a cached library gives "%s"',
+  async (isReachable, expectedName) => {
+    const { api, result, runAction } = await renderHookWithProviders(useLoadLibrary);
+    const loadLibrary = () => runAction(({ mutate }) => mutate({ libraryId: 'library-1' }));
+    api.onGet('/libraries/library-1').reply(200, createLibrary());
+    await loadLibrary();
+    await advanceTime(60_000);
+    api.onGet('/libraries/library-1').reply(200, createLibrary({ name: 'Renamed elsewhere' }));
+    api.isReachable = isReachable;
+
+    await loadLibrary();
+
+    expect(result.current.data?.name).toBe(expectedName);
+  },
+);

@@ -35,6 +35,26 @@ export function useLibrary(libraryId: string | undefined): UseQueryResult<Librar
   });
 }
 
+/** Loads a library to edit. It refetches if it can, since saving replaces the whole library. */
+export function useLoadLibrary(): Mutation<{ libraryId: string }, Library> {
+  const { client, queryClient } = useAccount();
+  return useMutation({
+    async mutationFn({ libraryId }) {
+      const queryKey = queryKeys.library(libraryId);
+      try {
+        return await queryClient.query({
+          queryKey,
+          queryFn: () => fetchLibrary(client, libraryId),
+        });
+      } catch (error) {
+        const cachedLibrary = queryClient.getQueryData(queryKey);
+        if (!cachedLibrary) throw error;
+        return cachedLibrary;
+      }
+    },
+  });
+}
+
 async function storeLibrary(queryClient: QueryClient, library: Library): Promise<void> {
   const { risks, ...summary } = library;
   await replaceQueryData(queryClient, queryKeys.library(library.id), library);

@@ -100,6 +100,18 @@ test("a colleague's added risk reaches the deck", async () => {
   expect(result.current.assessment?.risks).toHaveLength(4);
 });
 
+test('a changed deck is fetched even when no screen shows it', async () => {
+  const { api, server } = await renderHookWithReview(() => useLiveRound('review-1', 'round-1'));
+  api.streams.sendProgress(server.round);
+  await advanceTime(600);
+  api.resetHistory();
+
+  api.streams.sendProgress(createRound({ riskCount: 4 }));
+  await advanceTime(600);
+
+  expect(api.getRoutes()).toEqual(['GET /reviews/review-1', 'GET /rounds/round-1/risks']);
+});
+
 test('200 submissions in under 5 seconds cost each phone one request', async () => {
   const { api, streams } = await renderLiveRound();
 

@@ -92,7 +92,7 @@ export function createAccount({
     ...context,
     getAssessmentStore: memoizeByRound((round) => createAssessmentStore(context, round)),
     getLiveRoundStore: memoizeByRound((round) =>
-      createLiveRoundStore({ queryClient, streamOptions, round }),
+      createLiveRoundStore({ client, queryClient, streamOptions, round }),
     ),
     start,
     stop: () => lifetime.abort(),

@@ -1,7 +1,9 @@
-import { noop, type QueryClient } from '@tanstack/react-query';
+import { noop } from '@tanstack/react-query';
 
 import { readRoundStream, type StreamOptions } from '../../api/roundStream';
 import type { Results, Round } from '../../api/types';
+import type { Clients } from '../cache/offlineQueries';
+import { prefetchReview } from '../cache/prefetch';
 import { queryKeys } from '../cache/queryKeys';
 import { replaceQueryData } from '../cache/queryUpdates';
 import {
@@ -20,15 +22,14 @@ const REFRESH_DELAY_PER_MEMBER_MS = 50;
 
 export type ConnectionStatus = 'connecting' | 'live' | 'polling';
 
-export interface RoundConnectionOptions {
-  queryClient: QueryClient;
+export interface RoundConnectionOptions extends Clients {
   streamOptions: StreamOptions;
   round: RoundIds;
 }
 
 /** Keeps a round's cached data current, by stream or else by polling. Returns the stop function. */
 export function startRoundConnection(
-  { queryClient, streamOptions, round }: RoundConnectionOptions,
+  { client, queryClient, streamOptions, round }: RoundConnectionOptions,
   onStatusChange: (status: ConnectionStatus) => void,
 ): () => void {
   const lifetime = new AbortController();
@@ -44,6 +45,8 @@ export function startRoundConnection(
     await refreshReview(queryClient, round);
     // An event that arrived meanwhile may be newer than the response that has just replaced it.
     if (streamedRound && streamedRound !== roundAtStart) storeRound(queryClient, streamedRound);
+    // A changed or new deck that is not on screen is still needed if the signal drops.
+    await prefetchReview({ client, queryClient }, round.reviewId).catch(noop);
   });
 
   function scheduleRefresh(): void {
