@@ -113,9 +113,9 @@ test.describe('import', () => {
     await openImport(page);
     await chooseImportSample(page, 'second-sheet-merged-cells.xlsx');
 
-    await page.getByRole('button', { name: /^Category column/ }).tap();
+    await page.getByRole('button', { name: /^Category:/ }).tap();
     await page.getByRole('radio', { name: 'None' }).tap();
-    await page.getByRole('button', { name: 'Category column None' }).waitFor();
+    await page.getByRole('button', { name: 'Category: None' }).waitFor();
     await page.getByRole('button', { name: 'Add 3 risks' }).tap();
     await page.getByRole('button', { name: 'Save' }).tap();
 

@@ -113,6 +113,6 @@ test('new library and import', async ({ openApp }) => {
   await expect(page.getByText('3 risks found')).toBeVisible();
   await captureScreen(page, 'import-preview');
 
-  await page.getByRole('button', { name: /^Title column/ }).tap();
+  await page.getByRole('button', { name: /^Title:/ }).tap();
   await captureScreen(page, 'import-column-sheet');
 });

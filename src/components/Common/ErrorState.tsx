@@ -38,7 +38,11 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
         <EmptyState
           icon={isOffline ? 'wifi-off' : 'alert-triangle'}
           title={isOffline ? 'You’re offline' : 'This didn’t load'}
-          message={getErrorMessage(error)}
+          message={
+            isOffline
+              ? 'This isn’t saved on your phone yet. It will load when you’re back online.'
+              : getErrorMessage(error)
+          }
         >
           <Button label="Try again" icon="refresh-cw" variant="outline" onPress={onRetry} />
         </EmptyState>

@@ -17,6 +17,7 @@ export function ScreenList<Item>({ onRefresh, ...listProps }: ScreenListProps<It
 
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // By default FlashList scrolls to hide an item inserted at the top, such as a new review.

@@ -15,7 +15,7 @@ export function SectionHeader({ title, children }: SectionHeaderProps): ReactEle
       <AppText role="heading" variant="secondary" color="secondaryText" style={styles.title}>
         {title}
       </AppText>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -23,5 +23,6 @@ export function SectionHeader({ title, children }: SectionHeaderProps): ReactEle
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   withoutActions: { paddingBottom: spacing.sm },
+  actions: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.md },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { hasErrorCode } from '../../api/errors';
 import { useDeleteLibrary } from '../../hooks/libraries';
 import { Button } from '../Common/Button';
 import { useConfirmation } from '../Common/ConfirmationProvider';
-import { ErrorText } from '../Common/ErrorText';
 
 interface DeleteLibraryButtonProps {
   libraryId: string;
@@ -21,7 +19,8 @@ export function DeleteLibraryButton({
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this library?',
-      message: 'Past reviews keep their copy of its risks. This cannot be undone.',
+      message:
+        'This cannot be undone. If a review uses it, archive that review first: it keeps its copy of the risks.',
       confirmLabel: 'Delete library',
       isDestructive: true,
     });
@@ -29,17 +28,12 @@ export function DeleteLibraryButton({
   }
 
   return (
-    <>
-      {hasErrorCode(deleteLibrary.error, 'library_in_use') && (
-        <ErrorText message="An active review uses this library. Archive that review first." />
-      )}
-      <Button
-        label="Delete library"
-        icon="trash-2"
-        variant="destructiveText"
-        isLoading={deleteLibrary.isPending}
-        onPress={confirmDeletion}
-      />
-    </>
+    <Button
+      label="Delete library"
+      icon="trash-2"
+      variant="destructiveText"
+      isLoading={deleteLibrary.isPending}
+      onPress={confirmDeletion}
+    />
   );
 }

@@ -8,10 +8,15 @@ import type { ImportedRisk } from '../../api/types';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../Common/AppText';
-import { ListGroup, ListGroupItem } from '../Common/ListGroup';
-import { ListRow } from '../Common/ListRow';
+import { Chip, ChipRow } from '../Common/Chip';
+import { ListGroupItem } from '../Common/ListGroup';
 import { ScreenList } from '../Common/ScreenList';
 import { TitleBlock } from '../Common/TitleBlock';
+
+function formatSetting({ label, options, value }: ImportSetting): string {
+  const selectedOption = options.find((option) => option.value === value);
+  return selectedOption ? `${label}: ${selectedOption.label}` : label;
+}
 
 interface ImportPreviewListProps {
   sourceName: string;
@@ -39,27 +44,18 @@ export function ImportPreviewList({
           {sourceName}
         </AppText>
       </TitleBlock>
-      {warnings.length > 0 && <ImportWarnings warnings={warnings} />}
-      <ListGroup>
+      <ChipRow>
         {settings.map((setting) => (
-          <ListRow
+          <Chip
             key={setting.label}
-            title={setting.label}
-            trailing={
-              <AppText
-                variant="secondary"
-                color="secondaryText"
-                numberOfLines={1}
-                style={styles.value}
-              >
-                {setting.options.find((option) => option.value === setting.value)?.label}
-              </AppText>
-            }
-            hasChevron
+            label={formatSetting(setting)}
+            isSelected={false}
+            trailingIcon="chevron-down"
             onPress={() => onOpenSetting(setting)}
           />
         ))}
-      </ListGroup>
+      </ChipRow>
+      {warnings.length > 0 && <ImportWarnings warnings={warnings} />}
     </View>
   );
 
@@ -78,6 +74,5 @@ export function ImportPreviewList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.lg, paddingBottom: spacing.lg },
-  value: { maxWidth: '40%' },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
 });

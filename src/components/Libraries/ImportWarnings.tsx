@@ -8,7 +8,7 @@ import { Card } from '../Common/Card';
 import { Icon } from '../Common/Icon';
 import { LinkButton } from '../Common/LinkButton';
 
-const INITIAL_VISIBLE_COUNT = 3;
+const INITIAL_VISIBLE_COUNT = 2;
 const VISIBLE_COUNT_STEP = 100;
 
 export function ImportWarnings({ warnings }: { warnings: readonly string[] }): ReactElement {

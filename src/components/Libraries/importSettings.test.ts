@@ -16,9 +16,7 @@ function getLayout(label: string, index: number) {
 }
 
 test('a plain list offers only the header row', () => {
-  expect(getImportSettings(createImportPreview()).map(({ label }) => label)).toEqual([
-    'Header row',
-  ]);
+  expect(getImportSettings(createImportPreview()).map(({ label }) => label)).toEqual(['Header']);
 });
 
 test('another sheet has its header and columns suggested again', () => {
@@ -26,11 +24,11 @@ test('another sheet has its header and columns suggested again', () => {
 });
 
 test('another header row has its columns suggested again', () => {
-  expect(getLayout('Header row', 2)).toEqual({ sheetIndex: 1, headerRowIndex: 2 });
+  expect(getLayout('Header', 2)).toEqual({ sheetIndex: 1, headerRowIndex: 2 });
 });
 
 test('another column keeps the other choices', () => {
-  expect(getLayout('Category column', 1)).toEqual({
+  expect(getLayout('Category', 1)).toEqual({
     sheetIndex: 1,
     headerRowIndex: 0,
     titleColumnIndex: 0,

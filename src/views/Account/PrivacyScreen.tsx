@@ -34,7 +34,7 @@ export function PrivacyScreen(): ReactElement {
         <HelpSection
           icon="trash-2"
           title="Deleting your account"
-          text="Your address, name, libraries and drafts are deleted, and the reviews you own are archived. Ratings you submitted stay in team results, with no link to you."
+          text="Your address, name, libraries and drafts are deleted, and the reviews you own are archived. Ratings you submitted stay in team results, with no link to you. So does text you wrote for a team, such as a risk or an action."
         />
       </ScreenScrollView>
     </Screen>

@@ -7,6 +7,7 @@ import { RiskFields } from '../../components/Common/RiskFields';
 import { Screen } from '../../components/Common/Screen';
 import { ScreenScrollView } from '../../components/Common/ScreenScrollView';
 import { useDiscardGuard } from '../../components/Common/useDiscardGuard';
+import { useNotices } from '../../hooks/notices';
 import type { ScreenProps } from '../../navigation/types';
 import { useLibraryDraft } from '../../stores/libraryDraft';
 import { riskSchema } from '../../utils/formSchemas';
@@ -27,6 +28,7 @@ export function LibraryRiskEditorScreen({
     resolver: standardSchemaResolver(riskSchema),
     defaultValues: { title, description, category },
   });
+  const { showNotice } = useNotices();
   const disableGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit((values) => {
@@ -37,8 +39,12 @@ export function LibraryRiskEditorScreen({
       return;
     }
 
-    if (riskId) updateRisk({ ...values, id: riskId });
-    else addRisks([values]);
+    if (riskId) {
+      updateRisk({ ...values, id: riskId });
+    } else {
+      addRisks([values]);
+      showNotice('Added at the end of the list.');
+    }
     disableGuard();
     navigation.goBack();
   });
