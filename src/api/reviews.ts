@@ -1,5 +1,5 @@
 import type { ApiClient } from './client';
-import type { Review, ReviewInput, ReviewSummary, ReviewUpdate } from './types';
+import type { Review, ReviewInput, ReviewSummary, ReviewUpdate, Risk } from './types';
 
 export function fetchReviews(client: ApiClient): Promise<ReviewSummary[]> {
   return client.request('GET', '/reviews');
@@ -27,6 +27,10 @@ export function archiveReview(client: ApiClient, reviewId: string): Promise<Revi
 
 export function resetJoinCode(client: ApiClient, reviewId: string): Promise<Review> {
   return client.request('POST', `/reviews/${reviewId}/reset-join-code`);
+}
+
+export function fetchReviewRisks(client: ApiClient, reviewId: string): Promise<Risk[]> {
+  return client.request('GET', `/reviews/${reviewId}/risks`);
 }
 
 export function retireRisk(client: ApiClient, reviewId: string, riskId: string): Promise<Review> {

@@ -17,6 +17,12 @@ export interface AssessmentQuery {
   refetch: () => Promise<unknown>;
 }
 
+/** Fetches nothing, so a list can call it for every row. Undefined until the round is cached. */
+export function useCachedAssessment(reviewId: string, roundId: string): Assessment | undefined {
+  const { subscribe, getAssessment } = useAccount().getAssessmentStore({ id: roundId, reviewId });
+  return useSyncExternalStore(subscribe, getAssessment);
+}
+
 /** The user's own deck and responses in a round, queued changes included. Works offline. */
 export function useAssessment(reviewId: string, roundId: string): AssessmentQuery {
   const account = useAccount();
@@ -32,9 +38,8 @@ export function useAssessment(reviewId: string, roundId: string): AssessmentQuer
 
   // The queries above only fetch. The store reads the cache and the queue in one step, so no
   // render can miss a write on its way from one to the other.
-  const { subscribe, getAssessment } = account.getAssessmentStore({ id: roundId, reviewId });
   return {
-    data: useSyncExternalStore(subscribe, getAssessment),
+    data: useCachedAssessment(reviewId, roundId),
     error: requiredQueries.find(({ error }) => error)?.error ?? null,
     refetch: () => Promise.all(requiredQueries.map(({ refetch }) => refetch())),
   };

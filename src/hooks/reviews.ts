@@ -6,13 +6,14 @@ import { useFormMutation, type FormMutation, type Mutation } from './mutation';
 import {
   archiveReview,
   createReview,
+  fetchReviewRisks,
   fetchReviews,
   resetJoinCode,
   restoreRisk,
   retireRisk,
   updateReview,
 } from '../api/reviews';
-import type { Review, ReviewInput, ReviewSummary, ReviewUpdate } from '../api/types';
+import type { Review, ReviewInput, ReviewSummary, ReviewUpdate, Risk } from '../api/types';
 import { getReviewQuery } from '../stores/cache/offlineQueries';
 import { prefetchReview } from '../stores/cache/prefetch';
 import { queryKeys } from '../stores/cache/queryKeys';
@@ -31,6 +32,16 @@ export function useReviews(): UseQueryResult<ReviewSummary[]> {
 
 export function useReview(reviewId: string): UseQueryResult<Review> {
   return useQuery(getReviewQuery(useAccount(), reviewId));
+}
+
+/** All of the review's risks, including those that were retired before the current round. */
+export function useReviewRisks(reviewId: string, isEnabled: boolean): UseQueryResult<Risk[]> {
+  const { client } = useAccount();
+  return useQuery({
+    queryKey: queryKeys.reviewRisks(reviewId),
+    queryFn: () => fetchReviewRisks(client, reviewId),
+    enabled: isEnabled,
+  });
 }
 
 /** Returns the `onSuccess` handler of every mutation that answers with the review. */

@@ -128,6 +128,7 @@ export function mockReview(api: MockApi, options: MockReviewOptions = {}) {
     api.onGet(`/rounds/${round.id}/members`).reply(() => [200, state.review.members]);
   }
   api.onGet(`/reviews/${review.id}`).reply(() => [200, getReview()]);
+  api.onGet(`/reviews/${review.id}/risks`).reply(() => [200, state.deck]);
   api.onGet(`/reviews/${review.id}/actions`).reply(() => [200, state.actions]);
   for (const { id } of state.deck)
     api.onGet(`/reviews/${review.id}/risks/${id}/history`).reply(200, []);

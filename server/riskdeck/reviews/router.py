@@ -4,11 +4,12 @@ from fastapi import APIRouter
 
 from riskdeck.accounts.dependencies import CurrentUser
 from riskdeck.database import DatabaseSession
+from riskdeck.libraries.schemas import Risk
 from riskdeck.reviews import service
 from riskdeck.reviews.dependencies import LockedOwnerReview, MemberReview
 from riskdeck.reviews.details import get_review_detail, list_review_summaries
 from riskdeck.reviews.schemas import ReviewDetail, ReviewInput, ReviewSummary, ReviewUpdate
-from riskdeck.reviews.snapshot import set_risk_retired
+from riskdeck.reviews.snapshot import list_snapshot, set_risk_retired
 from riskdeck.settings import SettingsDependency
 
 router = APIRouter(tags=["reviews"])
@@ -64,6 +65,12 @@ async def reset_join_code(
     await service.reset_join_code(session, access)
     await session.commit()
     return await get_review_detail(session, access.review, access.user_id, settings)
+
+
+@router.get("/reviews/{review_id}/risks")
+async def list_review_risks(session: DatabaseSession, access: MemberReview) -> list[Risk]:
+    """All of the review's risks in deck order, retired ones included."""
+    return await list_snapshot(session, access.review.id)
 
 
 @router.post("/reviews/{review_id}/risks/{risk_id}/retire")

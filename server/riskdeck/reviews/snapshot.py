@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.events.notifications import notify_review_changed
 from riskdeck.libraries.models import RiskItem
+from riskdeck.libraries.schemas import Risk
 from riskdeck.reviews.access import LockedReview, ensure_review_active
 from riskdeck.reviews.models import Review
 from riskdeck.rounds.deck import get_review_risk
@@ -31,6 +32,15 @@ async def copy_library_risks(session: AsyncSession, review: Review) -> None:
     if result.rowcount == 0:
         detail = "This library is empty. A review needs at least 1 risk"
         raise ApiError(ErrorCode.INVALID_INPUT, detail, field="libraryId")
+
+
+async def list_snapshot(session: AsyncSession, review_id: UUID) -> list[Risk]:
+    rows = await session.exec(
+        select(RiskItem.id, RiskItem.title, RiskItem.description, RiskItem.category)
+        .where(RiskItem.review_id == review_id)
+        .order_by(col(RiskItem.position))
+    )
+    return [Risk.model_validate(row) for row in rows]
 
 
 async def set_risk_retired(

@@ -6,6 +6,7 @@ from tests.support.members import get_member_path, insert_invitations
 MEMBER_ROUTES = [
     "GET {review}",
     "POST {review}/leave",
+    "GET {review}/risks",
     "GET {review}/risks/{risk_id}/history",
     "GET {round}/members",
     "GET {round}/risks",

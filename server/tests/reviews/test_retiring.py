@@ -66,3 +66,13 @@ async def test_another_reviews_risk_cannot_be_retired(team, create_team):
     response = await team.owner.post(f"{team.review_path}/risks/{other_team.risk_ids[0]}/retire")
 
     assert read_error(response) == (404, "not_found")
+
+
+async def test_review_risks_include_risk_retired_in_earlier_round(team):
+    await team.retire_risk(team.risk_ids[1])
+    await team.advance_round()
+
+    risks = await team.owner.get_json(f"{team.review_path}/risks")
+
+    titles = [risk["title"] for risk in risks]
+    assert titles == ["Budget overrun", "Key person leaves", "Supplier fails"]

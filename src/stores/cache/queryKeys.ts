@@ -28,6 +28,7 @@ export const queryKeys = {
   invitations: () => createKey<Invitation[]>('invitations'),
   reviews: () => createKey<ReviewSummary[]>('reviews'),
   review: (reviewId: string) => createKey<Review>('review', reviewId),
+  reviewRisks: (reviewId: string) => createKey<Risk[]>('reviewRisks', reviewId),
   actions: (reviewId: string) => createKey<Action[]>('actions', reviewId),
   scoreHistory: (reviewId: string, riskId: string) =>
     createKey<ScoreHistoryEntry[]>('scoreHistory', reviewId, riskId),
