@@ -1,5 +1,5 @@
-import { createDeck, createRisk } from '../testing/factories';
 import { selectAddableRisks, useLibraryDraft } from './libraryDraft';
+import { createDeck, createRisk } from '../testing/factories';
 
 const { clearDraft, deleteRisk, loadRisks, moveRisk } = useLibraryDraft.getState();
 const getRiskIds = () => useLibraryDraft.getState().risks.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { render, type RenderOptions } from '@testing-library/react-native';
 
 import { AppShell } from '../AppShell';
 import { waitForStartUp } from './device';
@@ -10,12 +10,14 @@ interface RenderAppOptions<RouteName extends keyof RootStackParamList> extends T
   /** Opens above Home, or above Sign-in when signed out, so that Back works. */
   initialRoute?: RouteName;
   params?: RootStackParamList[RouteName];
+  wrapper?: RenderOptions['wrapper'];
 }
 
 /** Renders the whole app against a mock API, and waits for the first screen's requests. */
 export async function renderApp<RouteName extends keyof RootStackParamList>({
   initialRoute,
   params,
+  wrapper,
   ...options
 }: RenderAppOptions<RouteName> = {}) {
   const { api, services } = resolveTestOptions(options);
@@ -29,6 +31,7 @@ export async function renderApp<RouteName extends keyof RootStackParamList>({
     <DataProvider services={services} {...api.serverOptions}>
       <AppShell initialNavigationState={navigationState} />
     </DataProvider>,
+    { wrapper },
   );
   await waitForStartUp();
   return { api, services, unmount };

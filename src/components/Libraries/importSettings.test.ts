@@ -1,5 +1,5 @@
-import { createImportPreview } from '../../testing/factories';
 import { getImportSettings } from './importSettings';
+import { createImportPreview } from '../../testing/factories';
 
 const workbookPreview = createImportPreview({
   sheets: ['Cover', 'Register'],

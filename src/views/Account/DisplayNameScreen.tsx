@@ -23,7 +23,7 @@ export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): R
   const updateUser = useUpdateUser();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(displayNameSchema),
-    defaultValues: { displayName: user?.displayName },
+    defaultValues: { displayName: user?.displayName ?? '' },
   });
   const disableGuard = useDiscardGuard(formState.isDirty);
   const handleError = useFormErrorHandler(setError, ['displayName']);

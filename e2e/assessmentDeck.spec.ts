@@ -1,0 +1,140 @@
+import { createTeam, dragByTouch, expect, restartApp, test } from './support';
+import {
+  answerCards,
+  getSavedAnswers,
+  getTopCard,
+  getTopCardOffset,
+  openDeck,
+  SWIPE_DISTANCE,
+  swipeCard,
+  tapButton,
+} from './support/assessmentScreens';
+import { emulatePhone, SMALL_PHONE } from './support/phones';
+
+const LONG_RISK = { title: 'Budget overrun', description: 'Costs keep on rising. '.repeat(22) };
+
+test('acceptance check 5: a left swipe is saved as not relevant, with no ratings', async ({
+  openApp,
+}) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await openDeck(page);
+
+  await swipeCard(page, 'left');
+
+  const riskId = await team.getRiskId('Budget overrun');
+  await expect
+    .poll(() => team.getResponses(team.owner))
+    .toMatchObject({ responses: [{ riskId, relevant: false, likelihood: null, impact: null }] });
+});
+
+test('a drag shows the stamp of its own direction', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await openDeck(page);
+
+  await dragByTouch(getTopCard(page), {
+    deltaX: SWIPE_DISTANCE,
+    async beforeRelease() {
+      await expect(getTopCard(page).getByTestId('stamp-right')).toHaveCSS('opacity', '1');
+      await expect(getTopCard(page).getByTestId('stamp-left')).toHaveCSS('opacity', '0');
+    },
+  });
+});
+
+test('a short drag springs back', async ({ openApp }) => {
+  const team = await createTeam();
+  await team.saveAnswers(team.owner, [null]);
+  const page = await openApp(team.owner);
+  await openDeck(page);
+
+  await dragByTouch(getTopCard(page), {
+    deltaX: 70,
+    beforeRelease: () => expect.poll(() => getTopCardOffset(page)).toBeGreaterThan(40),
+  });
+
+  await expect.poll(() => getTopCardOffset(page)).toBe(0);
+  await expect(getTopCard(page)).toContainText('Key person leaves');
+});
+
+test('Undo brings the card back and deletes its response', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await openDeck(page);
+  await answerCards(page, [null, [4, 5]]);
+
+  await tapButton(page, 'Undo');
+
+  await expect(getTopCard(page)).toContainText('Key person leaves');
+  await expect.poll(() => getTopCardOffset(page)).toBe(0);
+  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': null });
+});
+
+test('an undone card can be swiped the other way', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await openDeck(page);
+  await answerCards(page, [null]);
+  await tapButton(page, 'Undo');
+
+  await answerCards(page, [[2, 3]]);
+
+  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': [2, 3] });
+});
+
+test('twelve fast taps answer twelve cards', async ({ openApp }) => {
+  const team = await createTeam({ builtInKey: 'projects' });
+  const page = await openApp(team.owner);
+  await openDeck(page);
+  const box = (await page.getByRole('button', { name: 'Not relevant' }).boundingBox())!;
+
+  for (let tapCount = 0; tapCount < 12; tapCount += 1) {
+    await page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+  }
+
+  await expect(page.getByText('13 of 30')).toBeVisible();
+  await expect.poll(async () => (await team.getResponses(team.owner)).responses).toHaveLength(12);
+});
+
+test('the deck resumes where it stopped after a restart', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await openDeck(page);
+  await answerCards(page, [null, [3, 3]]);
+
+  await restartApp(page);
+  await openDeck(page);
+
+  await expect(getTopCard(page)).toContainText('Supplier fails');
+});
+
+test('a card with long text scrolls, and then swipes', async ({ openApp }) => {
+  const team = await createTeam({ risks: [LONG_RISK, 'Supplier fails'] });
+  const page = await openApp(team.owner);
+  await emulatePhone(page, SMALL_PHONE);
+  await openDeck(page);
+
+  await dragByTouch(getTopCard(page), { deltaX: -15, deltaY: -160 });
+  await expect(getTopCard(page).getByText(/^Swipe left/)).toBeInViewport();
+  await dragByTouch(getTopCard(page), { deltaX: -150, deltaY: 30 });
+
+  await expect(getTopCard(page)).toContainText('Supplier fails');
+});
+
+test('a colleague’s new risk does not disturb a drag', async ({ openApp }) => {
+  const team = await createTeam({ risks: ['Budget overrun'] });
+  const page = await openApp(team.owner);
+  await openDeck(page);
+
+  await dragByTouch(getTopCard(page), {
+    deltaX: -SWIPE_DISTANCE,
+    async beforeRelease() {
+      await team.addRisk(team.participant, 'Office floods');
+      await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
+      expect(await getTopCardOffset(page)).toBeLessThan(-100);
+    },
+  });
+
+  await expect(getTopCard(page)).toContainText('Office floods');
+  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': null });
+});

@@ -1,0 +1,57 @@
+import { createTeam, expect, test } from './support';
+import { tapButton } from './support/assessmentScreens';
+import { closeSheet, openResults, openRiskSheet } from './support/resultsScreens';
+import { answerDialog } from './support/reviewScreens';
+import { submitForTeam } from './support/teamRatings';
+
+test('someone alone gets a matrix by closing the round', async ({ openApp }) => {
+  const team = await createTeam({ memberCount: 1 });
+  await team.submitAnswers(team.owner, [[4, 5]]);
+  const page = await openApp(team.owner);
+  await openResults(page);
+
+  await tapButton(page, 'Close the round now');
+  await answerDialog(page, 'Close round');
+
+  await expect(page.getByRole('button', { name: 'Dot 1, Budget overrun, Extreme' })).toBeVisible();
+});
+
+test('closing a risk that was opened from a stack returns to the stack', async ({ openApp }) => {
+  const team = await createTeam();
+  await submitForTeam(
+    team,
+    Array(3).fill([
+      [3, 3],
+      [3, 3],
+    ]),
+  );
+  const page = await openApp(team.owner);
+  await openResults(page);
+  await tapButton(page, 'Stack of 2 risks, from rank 1');
+
+  await closeSheet(await openRiskSheet(page, 'Key person leaves'));
+
+  await expect(page.getByRole('heading', { name: '2 risks here' })).toBeVisible();
+});
+
+test('a tap on a dot’s edge opens that dot, although its neighbour’s target overlaps it', async ({
+  openApp,
+}) => {
+  const team = await createTeam({ memberCount: 2 });
+  await submitForTeam(team, [
+    [
+      [4, 3],
+      [3, 3],
+    ],
+    [
+      [3, 3],
+      [3, 3],
+    ],
+  ]);
+  const page = await openApp(team.owner);
+  await openResults(page);
+
+  await page.getByRole('button', { name: 'Dot 1' }).tap({ position: { x: 11, y: 22 } });
+
+  await expect(page.getByRole('dialog', { name: 'Budget overrun' })).toBeVisible();
+});

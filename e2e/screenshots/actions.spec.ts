@@ -1,0 +1,63 @@
+import {
+  captureScreen,
+  createTeam,
+  expect,
+  failRoute,
+  goOffline,
+  holdRoute,
+  test,
+} from '../support';
+import { addActions } from './resultsData';
+import { tapButton } from '../support/assessmentScreens';
+import { openActions, openRiskSheet } from '../support/resultsScreens';
+
+test('actions and their editor', async ({ openApp }) => {
+  const team = await createTeam({ memberCount: 12, builtInKey: 'projects' });
+  await addActions(team);
+  const page = await openApp(team.owner);
+  await openActions(page);
+  await captureScreen(page, 'actions');
+
+  await tapButton(page, /^Pair on the billing system/);
+  await captureScreen(page, 'actions-editor');
+
+  await tapButton(page, /^Assignee/);
+  await captureScreen(page, 'actions-assignee');
+});
+
+test('actions of a participant, offline', async ({ openApp }) => {
+  const team = await createTeam({ builtInKey: 'projects' });
+  await addActions(team);
+  await team.addAction('A permit or approval is held up', {
+    text: 'Ask the planning office what is missing and confirm it in writing. '.repeat(3),
+    dueDate: '2026-01-31',
+  });
+  const page = await openApp(team.participant);
+  await openActions(page);
+  await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+  await goOffline(page);
+  await captureScreen(page, 'actions-read-only');
+});
+
+test('actions while loading, failed and empty, then a first one', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  const restoreActions = await failRoute(page, 'GET /reviews/{review_id}/actions');
+  const releaseActions = await holdRoute(page, 'GET /reviews/{review_id}/actions');
+  await openActions(page);
+  await captureScreen(page, 'actions-loading');
+
+  releaseActions();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'actions-error');
+
+  restoreActions();
+  await tapButton(page, 'Try again');
+  await captureScreen(page, 'actions-empty');
+
+  await tapButton(page, 'Choose a risk to act on');
+  await openRiskSheet(page, 'Budget overrun');
+  await tapButton(page, 'Add action');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'actions-editor-invalid');
+});

@@ -1,0 +1,97 @@
+import {
+  captureScreen,
+  createEmailAddress,
+  createTeam,
+  createUser,
+  expect,
+  goOffline,
+  test,
+} from '../support';
+import {
+  chooseReviewMenuItem,
+  getVisibleText,
+  openInvite,
+  openReview,
+  sendInvites,
+} from '../support/reviewScreens';
+
+test('new review', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await page.getByRole('button', { name: 'New review' }).tap();
+  await expect(page.getByText('30 risks · about 5 minutes')).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await captureScreen(page, 'new-review-invalid');
+
+  await page.getByRole('textbox', { name: 'Title' }).fill('Q3 Project');
+  await page.getByRole('radio', { name: 'Weekly' }).tap();
+  await captureScreen(page, 'new-review');
+
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
+  await captureScreen(page, 'invite-new-review');
+
+  await page.getByRole('button', { name: 'Done' }).tap();
+  await captureScreen(page, 'review-alone');
+});
+
+test('new review while offline', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await expect(page.getByText('No reviews yet')).toBeVisible();
+  await goOffline(page);
+  await page.getByRole('button', { name: 'New review' }).tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'new-review-offline');
+});
+
+test('edit review', async ({ openApp }) => {
+  const description = 'Think about the October launch, and the two quarters after it.';
+  const team = await createTeam({ memberCount: 1, description });
+  const page = await openApp(team.owner);
+  await openReview(page);
+  await chooseReviewMenuItem(page, 'Edit review');
+  await page.getByRole('checkbox', { name: /only facilitating/ }).tap();
+  await captureScreen(page, 'edit-review');
+});
+
+test('invite', async ({ openApp }) => {
+  const team = await createTeam({ memberCount: 2 });
+  await team.submitAnswers(team.owner, []);
+  await team.sendInvites(['mei@example.com', 'jonas@refused.example.com']);
+  const page = await openApp(team.owner);
+  await openInvite(page);
+  await expect(getVisibleText(page, 'Email not sent')).toBeVisible();
+  await captureScreen(page, 'invite');
+
+  await sendInvites(page, 'elena@example, omar.example.com');
+  await captureScreen(page, 'invite-invalid');
+
+  await goOffline(page);
+  await sendInvites(page, 'elena@example.com');
+  await captureScreen(page, 'invite-offline');
+
+  await page.getByRole('button', { name: 'Enlarge the QR code' }).tap();
+  await captureScreen(page, 'invite-qr-code');
+});
+
+test('invite with 200 members', async ({ openApp }) => {
+  const team = await createTeam({ memberCount: 2 });
+  await team.sendInvites(Array.from({ length: 198 }, () => createEmailAddress('colleague')));
+  const page = await openApp(team.participant);
+  await openReview(page);
+  await captureScreen(page, 'review-200-members');
+  await page.getByRole('button', { name: 'Invite' }).tap();
+  await expect(page.getByText('This review is full')).toBeVisible();
+  await captureScreen(page, 'invite-200-members');
+});
+
+test('join with code', async ({ openApp }) => {
+  const page = await openApp(await createUser());
+  await page.getByRole('button', { name: 'Join with code' }).tap();
+  await page.getByRole('textbox', { name: 'Join code' }).pressSequentially('k7m');
+  await captureScreen(page, 'join');
+
+  await page.getByRole('textbox', { name: 'Join code' }).pressSequentially('-2qx');
+  await page.getByRole('button', { name: 'Join', exact: true }).tap();
+  await expect(page.getByText('No review found')).toBeVisible();
+  await captureScreen(page, 'join-not-found');
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { colors, maxFontScales, radii } from '../../theme';
+import { BAND_LABELS, getBand } from '../../utils/scales';
+import { AppText } from '../Common/AppText';
+import { ScoreBadge } from '../Common/ScoreBadge';
+import { useAnnouncement } from '../Common/useAnnouncement';
+
+const ZOOM_DURATION_MS = 140;
+
+/** The score of the rating being made, or an outline of the same size while it is incomplete. */
+export function LiveScore({ score }: { score: number | undefined }): ReactElement {
+  useAnnouncement(score ? `Score ${score}, ${BAND_LABELS[getBand(score)]}` : undefined);
+
+  if (!score) {
+    return (
+      <View aria-hidden style={styles.placeholder}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
+          Score
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <Animated.View accessible entering={ZoomIn.duration(ZOOM_DURATION_MS)}>
+      <ScoreBadge score={score} band={getBand(score)} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 62,
+    height: 45,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
+  },
+});

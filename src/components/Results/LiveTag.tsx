@@ -1,0 +1,49 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Review, Round } from '../../api/types';
+import { useLiveRound, type LiveStatus } from '../../hooks/liveRound';
+import { spacing } from '../../theme';
+import { Badge } from '../Common/Badge';
+
+type TagState = LiveStatus | 'closed' | 'archived';
+
+const TAGS: Record<TagState, ComponentProps<typeof Badge> & { spokenLabel: string }> = {
+  connecting: { label: 'Connecting', spokenLabel: 'Connecting' },
+  live: { label: 'Live', spokenLabel: 'Live', tone: 'success', icon: 'radio' },
+  polling: {
+    label: 'Every 15 s',
+    spokenLabel: 'Updating every 15 seconds',
+    tone: 'attentionOutline',
+  },
+  offline: { label: 'Offline', spokenLabel: 'Offline, showing saved results', tone: 'offline' },
+  closed: { label: 'Closed', spokenLabel: 'Round closed', icon: 'lock' },
+  archived: { label: 'Archived', spokenLabel: 'Review archived', icon: 'archive' },
+};
+
+function getTagState(liveStatus: LiveStatus, review: Review, round: Round): TagState {
+  if (liveStatus === 'offline' || round.status === 'open') return liveStatus;
+  return review.status === 'archived' ? 'archived' : 'closed';
+}
+
+interface LiveTagProps {
+  review: Review;
+  round: Round;
+}
+
+/** Subscribes to the review's changes while mounted, and shows how current `round` is. */
+export function LiveTag({ review, round }: LiveTagProps): ReactElement {
+  // Earlier rounds never change, and the review's own changes arrive on the current round.
+  const liveStatus = useLiveRound(review.id, review.currentRound.id);
+  const { spokenLabel, ...badgeProps } = TAGS[getTagState(liveStatus, review, round)];
+
+  return (
+    <View accessible role="note" aria-label={spokenLabel} style={styles.tag}>
+      <Badge {...badgeProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { marginRight: spacing.md },
+});

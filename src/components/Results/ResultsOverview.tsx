@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FilterBar } from './FilterBar';
+import type { Round } from '../../api/types';
+import { spacing } from '../../theme';
+import { AppText } from '../Common/AppText';
+import { ErrorState } from '../Common/ErrorState';
+import { RoundSelector } from '../Common/RoundSelector';
+import { Skeleton } from '../Common/Skeleton';
+import { RiskMatrix } from './Matrix/RiskMatrix';
+import { NextSteps } from './NextSteps';
+import { hasScores } from './publicationText';
+import { OwnRatingsNotice, PublicationNotice, QueuedSubmitNotice } from './ResultsNotices';
+import { countFilters, NO_FILTERS } from './riskFilters';
+import type { ResultsView } from './useResultsView';
+
+export const RESULTS_SKELETON_HEIGHTS = [320, 88, 88];
+
+interface ResultsOverviewProps {
+  view: ResultsView;
+  onSelectRound: (round: Round) => void;
+}
+
+/** Everything above the ranked list. It stays mounted across rounds and tabs, so dots can glide. */
+export function ResultsOverview({ view, onSelectRound }: ResultsOverviewProps): ReactElement {
+  const { review, round, tab, results, entries, visibleEntries, error } = view;
+  const filterCount = countFilters(view.filters);
+  const canFilter =
+    tab === 'team' && results !== undefined && (hasScores(results) || filterCount > 0);
+
+  return (
+    <View style={!canFilter && styles.withoutFilterBar}>
+      <View style={styles.sections}>
+        <RoundSelector rounds={review.rounds} selectedRound={round} onSelect={onSelectRound}>
+          <AppText variant="secondary" color="secondaryText">
+            · {round.submittedCount} of {round.memberCount} submitted
+          </AppText>
+        </RoundSelector>
+        <QueuedSubmitNotice roundId={round.id} />
+        <TabGuidance view={view} />
+        {entries ? (
+          <RiskMatrix entries={visibleEntries} onSelect={view.openDot} />
+        ) : (
+          <View style={styles.placeholder}>
+            {error ? (
+              <ErrorState error={error} onRetry={view.refetch} />
+            ) : (
+              <Skeleton cardHeights={RESULTS_SKELETON_HEIGHTS} />
+            )}
+          </View>
+        )}
+      </View>
+      {canFilter && (
+        <FilterBar
+          filterCount={filterCount}
+          matchCount={visibleEntries.length}
+          riskCount={results.risks.length}
+          onOpen={() => view.openSheet({ type: 'filters' })}
+          onClear={() => view.setFilters(NO_FILTERS)}
+        />
+      )}
+    </View>
+  );
+}
+
+function TabGuidance({ view }: { view: ResultsView }): ReactElement | null {
+  const { review, round, tab, results, assessment } = view;
+  if (tab === 'mine') {
+    return assessment ? <OwnRatingsNotice assessment={assessment} results={results} /> : null;
+  }
+  if (!results) return null;
+
+  return (
+    <>
+      <PublicationNotice
+        round={round}
+        results={results}
+        onExplain={() => view.openSheet({ type: 'publication' })}
+      />
+      {round.status === 'open' && !hasScores(results) && (
+        <NextSteps
+          review={review}
+          round={round}
+          assessment={assessment}
+          onShowOwnRatings={() => view.setTab('mine')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  withoutFilterBar: { paddingBottom: spacing.md },
+  sections: { gap: spacing.md },
+  // Cancels the screen padding that ErrorState and Skeleton bring with them.
+  placeholder: { margin: -spacing.lg },
+});

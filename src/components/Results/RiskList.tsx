@@ -1,0 +1,72 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RiskEntry, RiskGroup } from './riskEntries';
+import { RiskRow } from './RiskRow';
+import { spacing } from '../../theme';
+import { ListGroupItem } from '../Common/ListGroup';
+import { ScreenList } from '../Common/ScreenList';
+import { SectionHeader } from '../Common/SectionHeader';
+import type { RefreshHandler } from '../Common/useRefreshControl';
+
+const GROUP_TITLES: Record<RiskGroup, string | null> = {
+  ranked: null,
+  singleRater: 'Rated by one person',
+  unscored: 'Not scored',
+  unrated: 'Needs a rating',
+  notRelevant: 'Not relevant',
+  unanswered: 'Not answered',
+};
+
+interface RiskListProps {
+  entries: readonly RiskEntry[];
+  roundNumber: number;
+  header: ReactElement;
+  onSelect: (riskId: string) => void;
+  onRefresh: RefreshHandler;
+  ref: Ref<FlashListRef<RiskEntry>>;
+}
+
+export function RiskList({
+  entries,
+  roundNumber,
+  header,
+  onSelect,
+  onRefresh,
+  ref,
+}: RiskListProps): ReactElement {
+  function renderEntry({ item, index }: { item: RiskEntry; index: number }): ReactElement {
+    const isFirst = entries[index - 1]?.group !== item.group;
+    const isLast = entries[index + 1]?.group !== item.group;
+    const groupTitle = isFirst ? GROUP_TITLES[item.group] : null;
+
+    return (
+      <>
+        {groupTitle !== null && (
+          <View style={index > 0 && styles.laterGroupHeader}>
+            <SectionHeader title={groupTitle} />
+          </View>
+        )}
+        <ListGroupItem isFirst={isFirst} isLast={isLast}>
+          <RiskRow entry={item} roundNumber={roundNumber} onPress={onSelect} />
+        </ListGroupItem>
+      </>
+    );
+  }
+
+  return (
+    <ScreenList
+      ref={ref}
+      data={entries}
+      keyExtractor={(entry) => entry.riskId}
+      renderItem={renderEntry}
+      ListHeaderComponent={header}
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  laterGroupHeader: { paddingTop: spacing.lg },
+});

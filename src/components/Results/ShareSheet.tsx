@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { SheetHeading } from './SheetHeading';
+import type { ExportFormat } from '../../api/exports';
+import type { Round } from '../../api/types';
+import { useShareExport } from '../../hooks/results';
+import { colors } from '../../theme';
+import { Icon, type IconName } from '../Common/Icon';
+import { ListGroup } from '../Common/ListGroup';
+import { ListRow } from '../Common/ListRow';
+import { Sheet } from '../Common/Sheet';
+
+const EXPORT_OPTIONS: { format: ExportFormat; icon: IconName; title: string; purpose: string }[] = [
+  { format: 'png', icon: 'image', title: 'Image', purpose: 'The matrix, ready for a slide' },
+  { format: 'pdf', icon: 'file-text', title: 'PDF report', purpose: 'A complete board paper' },
+  { format: 'xlsx', icon: 'grid', title: 'Excel', purpose: 'The risk register and actions' },
+  { format: 'csv', icon: 'list', title: 'CSV', purpose: 'The register, for other tools' },
+];
+
+interface ShareSheetProps {
+  reviewTitle: string;
+  round: Round;
+  onClose: () => void;
+}
+
+export function ShareSheet({ reviewTitle, round, onClose }: ShareSheetProps): ReactElement {
+  const shareExport = useShareExport();
+  const pendingFormat = shareExport.isPending ? shareExport.variables.format : undefined;
+
+  function shareFile(format: ExportFormat): void {
+    // The phone can present only one share sheet at a time.
+    if (!pendingFormat) shareExport.mutate({ reviewTitle, round, format }, { onSuccess: onClose });
+  }
+
+  return (
+    <Sheet label="Share results" onClose={onClose}>
+      <SheetHeading
+        title={`Share round ${round.number}`}
+        subtitle={
+          round.status === 'open'
+            ? 'The team’s figures so far. The round is still open.'
+            : 'The team’s final figures for this round.'
+        }
+      />
+      <ListGroup>
+        {EXPORT_OPTIONS.map(({ format, icon, title, purpose }) => (
+          <ListRow
+            key={format}
+            aria-busy={format === pendingFormat}
+            leading={<Icon name={icon} size={22} color="link" />}
+            title={title}
+            subtitle={format === pendingFormat ? 'Preparing…' : purpose}
+            trailing={
+              format === pendingFormat && <ActivityIndicator aria-hidden color={colors.link} />
+            }
+            onPress={() => shareFile(format)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

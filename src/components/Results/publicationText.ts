@@ -1,0 +1,58 @@
+import type { Results, Round } from '../../api/types';
+import { formatCount } from '../../utils/text';
+
+interface PublicationNotice {
+  title: string;
+  message: string;
+  /** Whether the cause is that figures are published in batches. */
+  isAwaitingUpdate?: boolean;
+}
+
+export function hasScores(results: Results): boolean {
+  return results.risks.some(({ score }) => score !== null);
+}
+
+/** When the figures of an open round change next. */
+export function describeNextUpdate(round: Round, results: Results): string {
+  const subject = results.publishedSubmissionCount === 0 ? 'Team results appear' : 'Next update';
+  if (round.submissionsUntilUpdate !== null) {
+    return `${subject} after ${formatCount(round.submissionsUntilUpdate, 'more submission')}.`;
+  }
+  return round.memberCount > 1
+    ? `${subject} when the round closes.`
+    : `${subject} when colleagues submit or the round closes.`;
+}
+
+function describeCoverage(round: Round, { publishedSubmissionCount }: Results): string {
+  if (round.submittedCount === 0) return 'No submissions yet';
+  if (publishedSubmissionCount < round.submittedCount) {
+    return `Includes ${publishedSubmissionCount} of ${formatCount(round.submittedCount, 'submission')}`;
+  }
+  return `Excludes recent changes to ${formatCount(round.unpublishedSubmissionCount, 'submission')}`;
+}
+
+function getClosedRoundNotice(results: Results): PublicationNotice | null {
+  if (hasScores(results)) return null;
+  return {
+    title: 'No scores in this round',
+    message:
+      results.publishedSubmissionCount === 0
+        ? 'It closed before anyone submitted.'
+        : 'Nobody marked a risk as relevant.',
+  };
+}
+
+/** Says what the team's figures leave out, or why there are none. Null when they are complete. */
+export function getPublicationNotice(round: Round, results: Results): PublicationNotice | null {
+  if (round.status === 'closed') return getClosedRoundNotice(results);
+
+  if (results.publishedSubmissionCount === 0 || round.unpublishedSubmissionCount > 0) {
+    return {
+      title: describeCoverage(round, results),
+      message: describeNextUpdate(round, results),
+      isAwaitingUpdate: true,
+    };
+  }
+  if (hasScores(results)) return null;
+  return { title: 'No scores yet', message: 'A risk gets a score once two people have rated it.' };
+}

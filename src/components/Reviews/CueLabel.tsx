@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ReviewCue } from './reviewCues';
+import { spacing } from '../../theme';
+import { AppText } from '../Common/AppText';
+import { Badge } from '../Common/Badge';
+import { Icon } from '../Common/Icon';
+
+export function CueLabel({ cue: { kind, label } }: { cue: ReviewCue }): ReactElement {
+  if (kind === 'queued') return <Badge label={label} tone="offline" icon="upload-cloud" />;
+  if (kind === 'overdue') return <Badge label={label} tone="attention" />;
+  if (kind === 'extreme') return <Badge label={label} tone="extreme" />;
+
+  return (
+    <View style={styles.cue}>
+      {kind === 'submitted' && <Icon name="check" size={16} color="link" />}
+      <AppText variant="secondaryStrong" color="link" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { colors, radii } from '../../theme';
+import { AppText } from '../Common/AppText';
+
+const QUIET_ZONE_RATIO = 0.08;
+
+interface JoinCodeTextProps {
+  joinCode: string;
+  fontSize: number;
+}
+
+export function JoinCodeText({ joinCode, fontSize }: JoinCodeTextProps): ReactElement {
+  return (
+    <AppText
+      role="heading"
+      // The spaces make a screen reader spell the code.
+      aria-label={`Join code ${[...joinCode].join(' ')}`}
+      variant="title"
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * 1.25, letterSpacing: fontSize * 0.08 }}
+    >
+      {joinCode}
+    </AppText>
+  );
+}
+
+interface JoinQrCodeProps {
+  joinUrl: string;
+  size: number;
+}
+
+export function JoinQrCode({ joinUrl, size }: JoinQrCodeProps): ReactElement {
+  const padding = Math.round(size * QUIET_ZONE_RATIO);
+  return (
+    <View aria-hidden style={[styles.qrCode, { padding }]}>
+      <QRCode
+        value={joinUrl}
+        size={size - 2 * padding}
+        color={colors.panel}
+        backgroundColor={colors.text}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  qrCode: { borderRadius: radii.control, backgroundColor: colors.text },
+});

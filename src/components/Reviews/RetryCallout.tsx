@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Callout } from '../Common/Callout';
+
+interface RetryCalloutProps {
+  title: string;
+  onRetry: () => void;
+}
+
+/** Stands in for one section that failed to load, while the rest of the screen stays usable. */
+export function RetryCallout({ title, onRetry }: RetryCalloutProps): ReactElement {
+  return (
+    <Callout
+      icon="alert-triangle"
+      iconColor="attention"
+      title={title}
+      message="Tap to try again."
+      onPress={onRetry}
+    />
+  );
+}

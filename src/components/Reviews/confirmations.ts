@@ -1,0 +1,62 @@
+import type { Round } from '../../api/types';
+import { formatCount } from '../../utils/text';
+import type { Confirmation } from '../Common/ConfirmationDialog';
+
+export const RESET_CODE_CONFIRMATION: Confirmation = {
+  title: 'Reset the join code?',
+  message: 'The current code, link and QR code stop working. Members keep their access.',
+  confirmLabel: 'Reset code',
+  isDestructive: true,
+};
+
+export const ARCHIVE_CONFIRMATION: Confirmation = {
+  title: 'Archive this review?',
+  message:
+    'Nobody can answer or join any more. Members can still read the results. This cannot be undone.',
+  confirmLabel: 'Archive',
+  isDestructive: true,
+};
+
+export const LEAVE_CONFIRMATION: Confirmation = {
+  title: 'Leave this review?',
+  message: 'Anything you submitted still counts. You’ll need the join code to come back.',
+  confirmLabel: 'Leave',
+  isDestructive: true,
+};
+
+function describeClosing({ memberCount, submittedCount }: Round): string {
+  const pendingCount = memberCount - submittedCount;
+  if (pendingCount === 0) return 'Its results become final, and nobody can change an answer.';
+  const pendingMembers = formatCount(pendingCount, 'member who has', 'members who have');
+  return `Its results become final, without the ${pendingMembers} not submitted.`;
+}
+
+export function getCloseConfirmation(round: Round): Confirmation {
+  return {
+    title: `Close round ${round.number}?`,
+    message: describeClosing(round),
+    confirmLabel: 'Close round',
+  };
+}
+
+export function getReopenConfirmation(round: Round): Confirmation {
+  return {
+    title: `Reopen round ${round.number}?`,
+    message:
+      'Everyone can change their answers. What they submitted counts until they submit again.',
+    confirmLabel: 'Reopen round',
+  };
+}
+
+export function getNextRoundConfirmation(round: Round): Confirmation {
+  const nextNumber = round.number + 1;
+  const isOpen = round.status === 'open';
+  const consequence = isOpen
+    ? `This closes round ${round.number}. ${describeClosing(round)}`
+    : `Round ${round.number} can then no longer be reopened.`;
+  return {
+    title: `Start round ${nextNumber}?`,
+    message: `${consequence} Members get an email about the new round.`,
+    confirmLabel: isOpen ? `Close and start round ${nextNumber}` : `Start round ${nextNumber}`,
+  };
+}

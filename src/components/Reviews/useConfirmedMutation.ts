@@ -1,0 +1,23 @@
+import type { Mutation } from '../../hooks/mutation';
+import type { Confirmation } from '../Common/ConfirmationDialog';
+import { useConfirmation } from '../Common/ConfirmationProvider';
+
+interface ConfirmedMutation {
+  isPending: boolean;
+  requestRun: () => Promise<void>;
+}
+
+/** Wraps `mutation` so that it runs only after the user accepts `confirmation`. */
+export function useConfirmedMutation<Output>(
+  mutation: Mutation<void, Output>,
+  confirmation: Confirmation,
+  onSuccess?: (output: Output) => void,
+): ConfirmedMutation {
+  const requestConfirmation = useConfirmation();
+
+  async function requestRun(): Promise<void> {
+    if (await requestConfirmation(confirmation)) mutation.mutate(undefined, { onSuccess });
+  }
+
+  return { isPending: mutation.isPending, requestRun };
+}

@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { createUnratedResponse, renderRoundScreen } from '../../testing/assessmentScreens';
+import { setNetworkConnected } from '../../testing/device';
+import {
+  createDeck,
+  createOwnResponse,
+  createOwnResponses,
+  createSubmittedResponses,
+} from '../../testing/factories';
+import { pressButton } from '../../testing/interactions';
+
+function renderSummary({ riskCount = 1, response = createOwnResponse() } = {}) {
+  const ownResponses = createOwnResponses({ responses: [response] });
+  return renderRoundScreen('Summary', { deck: createDeck(riskCount), ownResponses });
+}
+
+test('an unrated risk blocks Submit', async () => {
+  const { server } = await renderSummary({ response: createUnratedResponse('risk-1') });
+
+  await pressButton('Submit');
+
+  expect(screen.getByText('Rate every relevant risk first.')).toBeOnTheScreen();
+  expect(server.ownResponses.isSubmitted).toBe(false);
+});
+
+test('Results opens only once the server has accepted Submit', async () => {
+  const { api } = await renderSummary();
+  const releaseReply = api.holdNextReply('POST /rounds/round-1/submit');
+  await pressButton('Submit');
+  expect(screen.getByRole('button', { name: 'Submitting' })).toBeBusy();
+
+  releaseReply();
+
+  expect(await screen.findByRole('heading', { name: 'Results' })).toBeOnTheScreen();
+});
+
+test('Back from Results skips the deck and Summary', async () => {
+  await renderRoundScreen('Deck', { deck: createDeck(1) });
+  await pressButton('Not relevant');
+  await pressButton('Check your answers');
+  await pressButton('Submit');
+  await screen.findByRole('heading', { name: 'Results' });
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('a refused Submit stays on Summary and gives the reason', async () => {
+  const { server } = await renderSummary();
+  server.round = { ...server.round, status: 'closed' };
+
+  await pressButton('Submit');
+
+  expect(await screen.findByText('Round closed')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Your ratings' })).toBeOnTheScreen();
+});
+
+test('one confirmation records every unswiped card as not relevant', async () => {
+  const { server } = await renderSummary({ riskCount: 3 });
+
+  await pressButton('Submit');
+  await pressButton('Submit anyway');
+
+  expect(server.ownResponses).toMatchObject({
+    isSubmitted: true,
+    responses: [{ relevant: true }, { relevant: false }, { relevant: false }],
+  });
+});
+
+test('declining the confirmation changes nothing', async () => {
+  const { server } = await renderSummary({ riskCount: 3 });
+
+  await pressButton('Submit');
+  await pressButton('Not yet');
+
+  expect(server.ownResponses).toMatchObject({
+    isSubmitted: false,
+    responses: [{ riskId: 'risk-1' }],
+  });
+});
+
+test('offline, Submit waits for a connection', async () => {
+  const { api } = await renderSummary();
+  await setNetworkConnected(api, false);
+
+  await pressButton('Submit');
+
+  expect(screen.getByText('Will submit when online')).toBeOnTheScreen();
+});
+
+test('a risk added after submitting leads back to the deck', async () => {
+  const ownResponses = createSubmittedResponses([createOwnResponse()]);
+  await renderRoundScreen('Summary', { deck: createDeck(2), ownResponses });
+
+  await pressButton(/1 new card to swipe/);
+
+  expect(screen.getByTestId('top-card')).toHaveTextContent(/Key person leaves/);
+});

@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createDeck,
+  createOwnResponse,
+  createOwnResponses,
+  createResults,
+  createReview,
+  createRiskResult,
+  createRound,
+  createSubmittedResponses,
+} from '../../testing/factories';
+import { pressButton, pressControl } from '../../testing/interactions';
+import { mockRound } from '../../testing/mockReview';
+import { getButtonNames, MIXED_RESULTS, renderResults } from '../../testing/resultsScreens';
+
+const OWN_RESPONSES = createSubmittedResponses([createOwnResponse({ likelihood: 2, impact: 2 })]);
+
+function renderIdenticalRisks(riskCount: number) {
+  const deck = createDeck(riskCount);
+  const risks = deck.map(({ id, title }, index) =>
+    createRiskResult({ riskId: id, title, rank: index + 1 }),
+  );
+  return renderResults({ deck, results: createResults({ risks }) });
+}
+
+describe('Team', () => {
+  test('a row reads out all of its risk’s figures', async () => {
+    await renderResults({ results: MIXED_RESULTS });
+
+    expect(getButtonNames(/^Key person leaves/)).toEqual([
+      'Key person leaves, rank 2, score 9, Medium, 67% relevant · 2 raters · spread\u00a06, Low consensus',
+    ]);
+  });
+
+  test('each scored risk has a dot with its rank', async () => {
+    await renderResults({ results: MIXED_RESULTS });
+
+    expect(getButtonNames(/^Dot/)).toEqual([
+      'Dot 1, Budget overrun, Extreme',
+      'Dot 2, Key person leaves, Medium',
+    ]);
+  });
+
+  test('a single rater’s score is listed under its own heading', async () => {
+    await renderResults({
+      results: createResults({ risks: [createRiskResult({ raterCount: 1 })] }),
+    });
+
+    expect(screen.getByRole('heading', { name: 'Rated by one person' })).toBeOnTheScreen();
+  });
+
+  test('a stack opens the list of its risks', async () => {
+    await renderIdenticalRisks(30);
+
+    await pressButton('Stack of 30 risks, from rank 1');
+
+    expect(getButtonNames(/, rank \d+,/)).toHaveLength(30);
+  });
+
+  test('a large stack lists the rest of its risks on request', async () => {
+    await renderIdenticalRisks(31);
+    await pressButton(/^Stack of 31/);
+
+    await pressButton('Show more');
+
+    expect(getButtonNames(/, rank \d+,/)).toHaveLength(31);
+  });
+
+  test('only the first rows of 1,000 are rendered', async () => {
+    await renderIdenticalRisks(1000);
+
+    expect(getButtonNames(/, rank (1|100),/)).toEqual([expect.stringContaining('rank 1,')]);
+  });
+
+  test('the round selector shows an earlier round’s figures', async () => {
+    const rounds = [createRound({ status: 'closed' }), createRound({ id: 'round-2', number: 2 })];
+    const { api } = await renderResults({ review: createReview({ rounds }) });
+    mockRound(api, rounds[0], { results: createResults() });
+
+    await pressButton('Previous round');
+
+    expect(await screen.findByLabelText(/^Budget overrun, rank 1, score 12/)).toBeOnTheScreen();
+  });
+
+  test('results that failed to load can be retried', async () => {
+    await renderResults({
+      results: MIXED_RESULTS,
+      configureApi: (api) => api.failNextRequest('GET /rounds/round-1/results', 500),
+    });
+
+    await pressButton('Try again');
+
+    expect(getButtonNames(/^Dot/)).toHaveLength(2);
+  });
+});
+
+describe('filters', () => {
+  async function applyFilter(name: string) {
+    await renderResults({ results: MIXED_RESULTS, ownResponses: OWN_RESPONSES });
+    await pressButton('Filter');
+    await pressControl('checkbox', name);
+    await pressButton(/^Show/);
+  }
+
+  test('a filter applies to the matrix', async () => {
+    await applyFilter('Low consensus');
+
+    expect(getButtonNames(/^Dot/)).toEqual(['Dot 2, Key person leaves, Medium']);
+  });
+
+  test('a filter without matches says so', async () => {
+    await applyFilter('Low');
+
+    expect(screen.getByText('No risks match')).toBeOnTheScreen();
+  });
+
+  test('a filter does not apply to Mine', async () => {
+    await applyFilter('Extreme');
+
+    await pressControl('tab', 'Mine');
+
+    expect(getButtonNames(/^Dot/)).toEqual(['Dot 1, Budget overrun, Low']);
+  });
+});
+
+describe('Mine', () => {
+  test('own ratings show although the team’s results did not load', async () => {
+    await renderResults({
+      ownResponses: OWN_RESPONSES,
+      configureApi: (api) => api.onGet('/rounds/round-1/results').reply(500),
+    });
+
+    await pressControl('tab', 'Mine');
+
+    expect(getButtonNames(/, rank/)).toEqual([
+      'Budget overrun, rank 1, score 4, Low, Unlikely · Minor',
+    ]);
+  });
+
+  test('drafts are marked as not counted', async () => {
+    await renderResults({ ownResponses: createOwnResponses({ responses: [createOwnResponse()] }) });
+
+    await pressControl('tab', 'Mine');
+
+    expect(screen.getByText('They are not submitted, so they do not count.')).toBeOnTheScreen();
+  });
+});
+
+describe('before the first team score', () => {
+  const currentRound = createRound({ submittedCount: 1, unpublishedSubmissionCount: 1 });
+
+  test('"Start swiping" leads to the deck', async () => {
+    await renderResults();
+
+    await pressButton('Start swiping');
+
+    expect(await screen.findByTestId('top-card')).toBeOnTheScreen();
+  });
+
+  test('a member who has submitted is led to their own matrix', async () => {
+    await renderResults({ review: createReview({ currentRound }), ownResponses: OWN_RESPONSES });
+
+    await pressButton('See your own matrix');
+
+    expect(screen.getByRole('tab', { name: 'Mine' })).toBeSelected();
+  });
+
+  test('a participant is not offered closing the round', async () => {
+    await renderResults({ review: createReview({ currentRound, role: 'participant' }) });
+
+    expect(screen.getByRole('button', { name: 'Invite colleagues' })).toBeOnTheScreen();
+    expect(screen.queryByText('Close the round now')).toBeNull();
+  });
+});
