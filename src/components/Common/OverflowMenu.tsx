@@ -37,7 +37,12 @@ export function OverflowMenu({ label, placement, items }: OverflowMenuProps): Re
       <IconButton {...ANCHOR_ICONS[placement]} label={label} onPress={() => setIsOpen(true)} />
       {/* Mounted only while open: every Paper Menu subscribes to the keyboard and animates. */}
       {isOpen && (
-        <OpenMenu items={items.filter((item) => item !== false)} onClose={() => setIsOpen(false)} />
+        <View style={styles.anchorFrame}>
+          <OpenMenu
+            items={items.filter((item) => item !== false)}
+            onClose={() => setIsOpen(false)}
+          />
+        </View>
       )}
     </View>
   );
@@ -84,8 +89,9 @@ function OpenMenu({ items, onClose }: OpenMenuProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  anchorFrame: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   // Paper waits until the anchor has a size.
-  anchor: { height: 1, marginTop: -1 },
+  anchor: { height: 1 },
   menu: {
     paddingVertical: spacing.xs,
     borderWidth: 1,
