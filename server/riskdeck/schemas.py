@@ -7,6 +7,8 @@ from typing import Annotated
 from pydantic import AfterValidator, BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
+from riskdeck.invisible_text import remove_invisible_text
+
 # PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 
@@ -36,16 +38,17 @@ class OutputModel(ApiModel):
 
 
 def normalize_multi_line_text(text: str) -> str:
-    """Return `text` trimmed, in NFC and with LF line endings."""
+    """Return `text` trimmed, in NFC, with LF line endings and no invisible characters."""
     if UNSTORABLE_CHARACTER_PATTERN.search(text):
         raise ValueError("This text contains a character that cannot be saved")
-    text = "\n".join(text.strip().splitlines())
+    text = "\n".join(remove_invisible_text(text).strip().splitlines())
     return text if len(text) > MAX_NORMALIZED_LENGTH else unicodedata.normalize("NFC", text)
 
 
 def normalize_single_line_text(text: str) -> str:
-    """Return `text` trimmed, in NFC and with each run of line breaks replaced by a space."""
-    lines = (line.strip() for line in text.splitlines())
+    """Return `text` normalised, with each run of line breaks replaced by a space."""
+    lines = (line.strip() for line in normalize_multi_line_text(text).splitlines())
+    # Joining can bring the text under `MAX_NORMALIZED_LENGTH`.
     return normalize_multi_line_text(" ".join(line for line in lines if line))
 
 

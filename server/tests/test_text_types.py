@@ -26,6 +26,16 @@ def test_unstorable_character_is_rejected(normalize_text, code_point):
         normalize_text(f"Budget{chr(code_point)}overrun")
 
 
+@for_each_text_type
+def test_invisible_characters_are_removed(normalize_text):
+    assert normalize_text("\ufeffBud\xadget \x1b[1mover\u200brun\x07") == "Budget overrun"
+
+
+@for_each_text_type
+def test_tabs_and_no_break_spaces_become_spaces(normalize_text):
+    assert normalize_text("Key\xa0person\tleaves") == "Key person leaves"
+
+
 def test_single_line_text_joins_lines_with_one_space():
     assert normalize_single_line_text("Budget \r\n\r\n overrun\u2028risk") == "Budget overrun risk"
 

@@ -1,21 +1,15 @@
 """The sparse table of text that every file format is read into."""
 
-import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+
+from riskdeck.invisible_text import remove_invisible_text
 
 MAX_ROW_COUNT = 10_000
 MAX_CELL_COUNT = 200_000
 # Only this many non-blank rows can be the header, and this many non-blank columns be suggested.
 CANDIDATE_ROW_COUNT = 30
 CANDIDATE_COLUMN_COUNT = 100
-
-# Terminal colour codes, control characters other than line breaks and tabs, soft hyphens,
-# zero-width spaces, byte-order marks and lone surrogates.
-INVISIBLE_TEXT_PATTERN = re.compile(
-    r"\x1b\[[\d;]*m|[\x00-\x08\x0e-\x1f\x7f\xad\u200b\ufeff\ud800-\udfff]"
-)
-SPACE_PATTERN = re.compile(r"[\t\xa0]")
 
 
 @dataclass
@@ -60,7 +54,7 @@ def create_sheet(name: str, records: Iterable[Sequence[object]]) -> Sheet:
 def format_cell(value: object) -> str:
     # Workbooks store every number as a float with 15 significant digits.
     text = f"{value:.15g}" if isinstance(value, float) else str(value)
-    return SPACE_PATTERN.sub(" ", INVISIBLE_TEXT_PATTERN.sub("", text)).strip()
+    return remove_invisible_text(text).strip()
 
 
 def group_by_column(rows: Iterable[Row]) -> dict[int, list[str]]:
