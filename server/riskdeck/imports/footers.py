@@ -4,10 +4,10 @@ from itertools import pairwise
 
 from riskdeck.imports import header_words
 from riskdeck.imports.columns import is_identifier
-from riskdeck.imports.headers import MAX_HEADER_LENGTH, fold_text
+from riskdeck.imports.headers import MAX_HEADER_LENGTH, fold_text, parse_words
 from riskdeck.imports.sheets import Row
 
-FOOTER_WORDS = fold_text(header_words.FOOTER_WORDS).split()
+FOOTER_WORDS = parse_words(header_words.FOOTER_WORDS)
 # A legend has a term and its meaning.
 LEGEND_CELL_COUNT = 2
 
@@ -41,6 +41,9 @@ def is_footer_block(block: list[Row], table_cell_counts: set[int]) -> bool:
     cell_count = max(len(row.cells) for row in block)
     if has_footer_label(block[0]):
         return cell_count <= LEGEND_CELL_COUNT or cell_count < max(table_cell_counts)
+    # Each row of a sign-off has a label such as "Approved by:".
+    if all(any(text.endswith(":") for text in row.cells.values()) for row in block):
+        return cell_count < min(table_cell_counts)
     # Risks that are not yet assessed also fill fewer cells, but rarely as few as half.
     return cell_count <= min(LEGEND_CELL_COUNT, min(table_cell_counts) / 2)
 
@@ -53,4 +56,5 @@ def is_footer_row(row: Row) -> bool:
 
 def has_footer_label(row: Row) -> bool:
     first_text, *_ = row.cells.values()
-    return fold_text(first_text[:MAX_HEADER_LENGTH]).partition(":")[0].strip() in FOOTER_WORDS
+    label = fold_text(first_text[:MAX_HEADER_LENGTH]).partition(":")[0]
+    return "".join(label.split()) in FOOTER_WORDS

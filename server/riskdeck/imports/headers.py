@@ -1,4 +1,4 @@
-"""Recognises header cells, and the header row of a sheet."""
+"""Recognises header cells, the header row of a sheet, and the name of a register's sheet."""
 
 import re
 import unicodedata
@@ -39,17 +39,26 @@ def fold_text(text: str) -> str:
     return "".join(char for char in decomposed_text if not unicodedata.combining(char))
 
 
+def parse_words(word_table: str) -> list[str]:
+    return fold_text(word_table).replace("-", "").split()
+
+
+def build_alternation(word_table: str) -> str:
+    return "|".join(sorted(parse_words(word_table), key=len, reverse=True))
+
+
 WORDS_BY_ROLE = {
-    ColumnRole.TITLE: fold_text(header_words.TITLE_WORDS).split(),
-    ColumnRole.DESCRIPTION: fold_text(header_words.DESCRIPTION_WORDS).split(),
-    ColumnRole.CATEGORY: fold_text(header_words.CATEGORY_WORDS).split(),
-    ColumnRole.OTHER: fold_text(header_words.OTHER_WORDS).split(),
+    ColumnRole.TITLE: parse_words(header_words.TITLE_WORDS),
+    ColumnRole.DESCRIPTION: parse_words(header_words.DESCRIPTION_WORDS),
+    ColumnRole.CATEGORY: parse_words(header_words.CATEGORY_WORDS),
+    ColumnRole.OTHER: parse_words(header_words.OTHER_WORDS),
 }
-STOP_WORDS = header_words.STOP_WORDS.split()
-# Without word boundaries, so that it also matches inside German, Dutch and Chinese compounds.
-RISK_WORD_PATTERN = re.compile(
-    "|".join(sorted(fold_text(header_words.RISK_WORDS).split(), key=len, reverse=True))
-)
+STOP_WORDS = parse_words(header_words.STOP_WORDS)
+REGISTER_WORDS = parse_words(header_words.REGISTER_WORDS)
+# Without word boundaries, so that these also match inside German, Dutch and Chinese compounds.
+RISK_WORD_PATTERN = re.compile(build_alternation(header_words.RISK_WORDS))
+QUALIFIERS = build_alternation(header_words.QUALIFIER_WORDS)
+QUALIFIER_PATTERN = re.compile(f"^(?:{QUALIFIERS})|(?:{QUALIFIERS})$")
 # Starts a hint, translation or second subject: "Risk (what could happen)", "Risk / Risiko".
 SUFFIX_PATTERN = re.compile(r"[(\[/&]| and ")
 
@@ -61,14 +70,24 @@ def match_header(text: str) -> HeaderMatch | None:
 
 
 def match_label(label: str) -> HeaderMatch | None:
-    remainder, risk_word_count = RISK_WORD_PATTERN.subn(" ", label)
-    key = "".join(word for word in re.findall(r"[^\W_]+|#", remainder) if word not in STOP_WORDS)
-    if risk_word_count and not key:
-        key = "risk"
+    key = get_label_key(label)
     for role, words in WORDS_BY_ROLE.items():
         if key in words:
-            return HeaderMatch(role, words.index(key), has_risk_word=risk_word_count > 0)
+            has_risk_word = RISK_WORD_PATTERN.search(label) is not None
+            return HeaderMatch(role, words.index(key), has_risk_word)
     return None
+
+
+def get_label_key(label: str) -> str:
+    """Reduce a folded `label` to the form in which the word tables list it."""
+    remainder, risk_word_count = RISK_WORD_PATTERN.subn(" ", label)
+    words = [word for word in re.findall(r"[^\W_]+|#", remainder) if word not in STOP_WORDS]
+    key = QUALIFIER_PATTERN.sub("", "".join(words))
+    return "risk" if risk_word_count and not key else key
+
+
+def is_register_name(sheet_name: str) -> bool:
+    return get_label_key(fold_text(sheet_name[:MAX_HEADER_LENGTH])) in REGISTER_WORDS
 
 
 def match_headers(texts: Iterable[str]) -> set[HeaderMatch]:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from riskdeck.imports.columns import ColumnSuggester
 from riskdeck.imports.footers import split_footer
-from riskdeck.imports.headers import ColumnRole, find_header_row, score_header_row
+from riskdeck.imports.headers import ColumnRole, find_header_row, is_register_name, score_header_row
 from riskdeck.imports.schemas import NO_INDEX, ImportOptions
 from riskdeck.imports.sheets import Row, Sheet
 
@@ -32,14 +32,15 @@ class ColumnMapping:
 
 
 def suggest_sheet_index(sheets: list[Sheet]) -> int:
-    """Return the index of the first visible sheet with data that has the best header."""
+    """Return the index of the first visible sheet with data that has the best name and header."""
     return max(range(len(sheets)), key=lambda index: score_sheet(sheets[index]))
 
 
-def score_sheet(sheet: Sheet) -> tuple[bool, bool, int]:
+def score_sheet(sheet: Sheet) -> tuple[bool, bool, bool, int]:
     table = locate_table(sheet.rows, header_row_index=None)
     header_score = score_header_row(table.header_row) if table.header_row else 0
-    return bool(table.data_rows), not sheet.is_hidden, header_score
+    is_named_register = header_score > 0 and is_register_name(sheet.name)
+    return bool(table.data_rows), not sheet.is_hidden, is_named_register, header_score
 
 
 def locate_table(rows: list[Row], header_row_index: int | None) -> Table:

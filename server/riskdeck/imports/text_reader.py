@@ -5,22 +5,23 @@ import re
 from collections.abc import Iterator
 from io import StringIO
 
-from charset_normalizer import from_bytes
+import chardet
 
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.imports.delimiters import TAB, detect_delimiter
 from riskdeck.imports.list_markers import remove_list_markers
 from riskdeck.imports.sheets import Sheet, create_sheet
 
-# With more candidates, charset_normalizer mistakes short Windows-1252 files for other code pages.
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "gb2312"]
-# The default of 0.2 rejects short texts that are dense with accents or emoji.
-MAX_MESS_RATIO = 0.5
+ENCODINGS = [
+    *("ascii", "utf-8", "utf-8-sig", "utf-16", "utf-16-le"),
+    # What Excel's plain "CSV" writes in European, Chinese and Japanese locales.
+    *("cp1250", "cp1251", "cp1252", "cp1253", "cp1254", "gb18030", "big5", "cp932"),
+]
 SHEET_NAME = "Sheet 1"
-NOT_TEXT_DETAIL = "This file's format or text encoding cannot be read. Save it as XLSX or CSV UTF-8"
+NOT_TEXT_DETAIL = "This file’s format or text encoding cannot be read. Save it as XLSX or CSV UTF-8"
 
-# PDF, RTF, HTML and XML documents decode as text, but their lines are not rows.
-DOCUMENT_PATTERN = re.compile(r"\s*(?:%PDF|\{\\rtf|<(?:\?xml|!doctype|html|table))", re.IGNORECASE)
+# RTF, HTML and XML documents decode as text, but their lines are not rows.
+DOCUMENT_PATTERN = re.compile(r"\s*(?:\{\\rtf|<(?:\?xml|!doctype|html|table))", re.IGNORECASE)
 # A code fence, a horizontal rule, or the rule below a table's header.
 MARKDOWN_RULE_PATTERN = re.compile(r"^(?:```\w*|[|: ]*+-[-|: ]*)$", re.MULTILINE)
 # CSV exports, including Riskdeck's, put an apostrophe before text that looks like a formula.
@@ -28,12 +29,13 @@ FORMULA_ESCAPE_PATTERN = re.compile(r"'+[=+\-@]")
 
 
 def decode_text(content: bytes) -> str:
-    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=MAX_MESS_RATIO)
-    # `matches.best()` ranks Windows-1252 above valid UTF-8 for some short texts.
-    match = min(matches, key=lambda match: match.encoding != "utf_8", default=None)
-    if match is None or DOCUMENT_PATTERN.match(str(match)):
+    encoding = chardet.detect(
+        content, max_bytes=len(content), include_encodings=ENCODINGS, no_match_encoding=None
+    )["encoding"]
+    # chardet accepts a file that ends in the middle of a character.
+    if encoding is None or DOCUMENT_PATTERN.match(text := content.decode(encoding, "replace")):
         raise ApiError(ErrorCode.INVALID_INPUT, NOT_TEXT_DETAIL)
-    return str(match)
+    return text
 
 
 def read_text(text: str) -> Sheet:

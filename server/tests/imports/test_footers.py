@@ -16,6 +16,8 @@ BLANK_ROW = []
         [BLANK_ROW, ["Reviewed monthly"], BLANK_ROW, ["Page 1 of 1"]],
         [BLANK_ROW, ["Legend"], ["High", "Act now"], ["Low", "Monitor"]],
         [BLANK_ROW, ["图例："], ["高风险", "立即处理"]],
+        [BLANK_ROW, ["Scoring key"], ["High", "Act now"]],
+        [BLANK_ROW, ["Approved by:", "Ada"], ["Next review:", "June"]],
         [["Total", 2], ["Source: June workshop"]],
     ],
 )
@@ -39,6 +41,12 @@ def test_warning_names_the_footer_row():
 )
 def test_last_risk_is_not_a_footer(rows):
     assert get_titles(preview_rows(*TABLE, *rows)) == ["Fire", "Flood", "Key person leaves"]
+
+
+def test_risks_below_a_section_heading_are_imported():
+    preview = preview_rows(*TABLE, BLANK_ROW, ["", "People:"], ["Strike", "Low pay"])
+
+    assert get_titles(preview) == ["Fire", "Flood", "Strike"]
 
 
 def test_last_risk_that_starts_with_a_footer_word_is_imported():

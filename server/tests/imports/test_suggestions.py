@@ -10,6 +10,9 @@ from tests.support.imports import get_risk_tuples, get_titles, preview_rows
         ["risk_id", "risk_type", "details", "RiskName"],
         ["Ref", "Type of risk", "Description\nCause and effect", "Risk\ntitle *"],
         ["No.", "Category / Kategorie", "Description & impact", "Risk (what could happen)"],
+        ["Raised by", "Main category", "Detailed description", "Identified risk"],
+        ["Date raised", "Area", "Short description", "What could go wrong?"],
+        ["Lfd. Nr.", "Risikofeld", "Kurzbeschreibung", "Identifiziertes Risiko"],
         ["Risiko-Nr.", "Risikokategorie", "Risikobeschreibung", "Risiko"],
         ["N°", "CATEGORIE", "Description du risque", "Intitulé du risque"],
         ["Código", "Categoría", "Descripción del riesgo", "Riesgo"],
@@ -78,7 +81,7 @@ def test_category_column_is_preferred_to_a_type_column():
 
 
 def test_unknown_title_header_falls_back_to_the_first_text_column():
-    preview = preview_rows(["ID", "Owner", "What could go wrong?"], [1, "Ada", "Fire"])
+    preview = preview_rows(["ID", "Owner", "Our worry"], [1, "Ada", "Fire"])
 
     assert get_risk_tuples(preview) == [("Fire", "", "")]
 

@@ -98,8 +98,22 @@ def test_apostrophe_that_escapes_no_formula_is_kept():
         ("Задержка поставки", "utf-8-sig"),
         ("Opóźnienie dostawy", "utf-16"),
         ("Não há água", "cp1252"),
+        ("The supplier’s price rises by £2,000", "cp1252"),
+        ("Opóźnienie dostawy części", "cp1250"),
+        ("Zpoždění dodávky součástek", "cp1250"),
+        ("Задержка поставки", "cp1251"),
+        ("Καθυστέρηση παράδοσης", "cp1253"),
+        ("Tedarikçi anlaşmayı bozar", "cp1254"),
         ("供应商延迟交货", "gbk"),
+        ("供應商延遲交貨", "big5"),
+        ("納期が遅れる", "cp932"),
     ],
 )
 def test_short_file_is_decoded(title, encoding):
     assert get_titles(preview_file(title.encode(encoding))) == [title]
+
+
+def test_accent_at_the_end_of_a_long_file_is_decoded():
+    text = "Risk,Description\n" + f"Fire,{'old wiring ' * 40}\n" * 900 + "Café closes,"
+
+    assert get_titles(preview_file(text.encode("cp1252"))) == ["Fire", "Café closes"]

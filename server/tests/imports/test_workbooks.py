@@ -15,6 +15,12 @@ def test_register_is_suggested_over_a_longer_lookup_sheet():
     assert preview_file(build_workbook(Lookup=lookup, Register=REGISTER)).sheet_index == 1
 
 
+def test_sheet_named_as_the_register_is_suggested_over_a_fuller_example():
+    example = [["ID", "Risk", "Category"], [1, "Sample risk", "Site"]]
+
+    assert preview_file(build_workbook(Example=example, Risks=REGISTER)).sheet_index == 1
+
+
 def test_sheet_with_only_a_header_is_not_suggested():
     template = [["ID", "Risk", "Description"]]
 
