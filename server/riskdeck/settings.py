@@ -6,6 +6,8 @@ from fastapi import Depends, Request
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from riskdeck.mail.addresses import SenderAddress
+
 
 class DatabaseSettings(BaseSettings):
     """The subset of the settings that migrations need."""
@@ -19,7 +21,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     smtp_host: str
     smtp_port: int = Field(ge=1, le=65535)
-    smtp_from: str
+    smtp_from: SenderAddress
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None

@@ -28,6 +28,20 @@ def test_public_url_loses_trailing_slash():
     assert Settings().public_url == "https://riskdeck.example.com"
 
 
+def test_sender_can_have_a_display_name(monkeypatch):
+    monkeypatch.setenv("SMTP_FROM", '"Risk, Acme" <risk@example.com>')
+
+    assert Settings().smtp_from == '"Risk, Acme" <risk@example.com>'
+
+
+@pytest.mark.parametrize("sender", ["Riskdeck", "a@example.com, b@example.com"])
+def test_sender_must_be_one_address(monkeypatch, sender):
+    monkeypatch.setenv("SMTP_FROM", sender)
+
+    with pytest.raises(ValidationError, match="expected one address"):
+        Settings()
+
+
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)
 def test_missing_setting_is_named_without_printing_others(monkeypatch, name):
     monkeypatch.delenv(name)

@@ -1,3 +1,4 @@
+from email.utils import getaddresses
 from typing import Annotated
 
 from email_validator import EmailNotValidError, ValidatedEmail, validate_email
@@ -31,5 +32,13 @@ def get_envelope_address(address: str) -> str:
     return parse_email_address(address).ascii_email or address
 
 
+def validate_sender_address(text: str) -> str:
+    addresses = [address for _name, address in getaddresses([text])]
+    if len(addresses) != 1 or "@" not in addresses[0]:
+        raise ValueError('expected one address, as in a@example.com or "Name" <a@example.com>')
+    return text
+
+
+SenderAddress = Annotated[SingleLineText, AfterValidator(validate_sender_address)]
 UncheckedEmailAddress = Annotated[SingleLineText, Field(max_length=MAX_EMAIL_ADDRESS_LENGTH)]
 EmailAddress = Annotated[UncheckedEmailAddress, AfterValidator(normalize_email_address)]
