@@ -6,9 +6,10 @@ from riskdeck.accounts.deletion import delete_user
 from riskdeck.accounts.models import User
 from riskdeck.responses.models import RiskResponse, Submission
 from tests.support.accounts import read_error, read_json
-from tests.support.actions import create_action, get_member_id
+from tests.support.actions import create_action
 from tests.support.invitations import post_invites
 from tests.support.locks import wait_for_blocked_transactions
+from tests.support.members import get_member_id
 from tests.support.rows import dump_database, read_column
 from tests.support.sign_in import post_code_request, sign_in
 from tests.support.streams import connect_stream, serve_app

@@ -1,8 +1,9 @@
 import pytest
 
 from tests.support.accounts import read_error
-from tests.support.actions import create_action, get_member_id, list_actions, post_action
+from tests.support.actions import create_action, list_actions, post_action
 from tests.support.invitations import post_invites
+from tests.support.members import get_member_id
 
 for_each_write_method = pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 

@@ -3,7 +3,8 @@ from unittest.mock import ANY
 import pytest
 
 from tests.support.accounts import read_error, read_json
-from tests.support.actions import create_action, get_member_id, list_actions, post_action
+from tests.support.actions import create_action, list_actions, post_action
+from tests.support.members import get_member_id
 from tests.support.streams import connect_stream, serve_app
 
 

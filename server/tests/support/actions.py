@@ -13,8 +13,3 @@ async def create_action(team, author, **fields):
 
 async def list_actions(team, account):
     return await account.get_json(f"{team.review_path}/actions")
-
-
-async def get_member_id(team, email):
-    members = (await team.get_review())["members"]
-    return next(member["id"] for member in members if member["email"] == email)

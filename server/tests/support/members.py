@@ -11,10 +11,13 @@ async def insert_invitations(session, team, addresses):
     await session.commit()
 
 
-async def get_member_path(team, address):
+async def get_member_id(team, address):
     members = (await team.get_review())["members"]
-    member_id = next(member["id"] for member in members if member["email"] == address)
-    return f"{team.review_path}/members/{member_id}"
+    return next(member["id"] for member in members if member["email"] == address)
+
+
+async def get_member_path(team, address):
+    return f"{team.review_path}/members/{await get_member_id(team, address)}"
 
 
 async def read_member_field(team, viewer, field):
