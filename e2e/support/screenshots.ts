@@ -10,11 +10,19 @@ const CAPTURE_INTERVAL_MS = 200;
 // A spinner never settles, so the last capture is kept.
 const MAX_CAPTURE_COUNT = 6;
 
-/** Writes `screenshots/<size>/<name>.png` for both phones, and checks each with axe. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+/**
+ * Writes `screenshots/<size>/<name>.png` for both phones, and checks each with axe.
+ * `onResize` restores what a resize loses, such as an open menu or a scroll position.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  onResize?: () => Promise<void>,
+): Promise<void> {
   for (const phone of [SMALL_PHONE, STANDARD_PHONE]) {
     const size = `${phone.viewport.width}x${phone.viewport.height}`;
     await emulatePhone(page, phone);
+    await onResize?.();
     await saveSettledScreenshot(
       page,
       path.join(PROJECT_DIRECTORY, 'screenshots', size, `${name}.png`),
