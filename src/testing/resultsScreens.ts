@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime } from './device';
 import { createResults, createRiskResult, createUnratedRiskResult } from './factories';
 import { MockApi } from './mockApi';
 import { mockReview, type MockReviewOptions } from './mockReview';
@@ -50,4 +51,10 @@ export function renderActions(options: ScreenOptions = {}) {
 
 export function getButtonNames(pattern: RegExp): string[] {
   return screen.queryAllByLabelText(pattern).map(({ props }) => props.accessibilityLabel);
+}
+
+/** Sends TalkBack's click, since Testing Library cannot touch a `box-none` button's children. */
+export async function pressDot(name: string | RegExp) {
+  fireEvent(screen.getByRole('button', { name }), 'click');
+  await advanceTime();
 }

@@ -13,7 +13,7 @@ import {
   pressControl,
   testOnAndroid,
 } from '../../testing/interactions';
-import { MIXED_RESULTS, renderResults } from '../../testing/resultsScreens';
+import { MIXED_RESULTS, pressDot, renderResults } from '../../testing/resultsScreens';
 
 const HISTORY_PATH = '/reviews/review-1/risks/risk-1/history';
 const OWN_RESPONSES = createSubmittedResponses([createOwnResponse()]);
@@ -27,7 +27,7 @@ async function openRiskSheet(options: Parameters<typeof renderResults>[0] = {}) 
 test('a lone dot opens its risk in one tap', async () => {
   await renderResults({ results: MIXED_RESULTS });
 
-  await pressButton(/^Dot 2/);
+  await pressDot(/^Dot 2/);
 
   expect(screen.getByRole('heading', { name: 'Key person leaves' })).toBeOnTheScreen();
 });

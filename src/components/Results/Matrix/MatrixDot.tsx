@@ -41,12 +41,13 @@ export function MatrixDot({ stack, onPress }: MatrixDotProps): ReactElement {
     <Animated.View
       testID="matrix-dot"
       entering={FadeIn}
-      style={[styles.frame, styles.passThrough, positionStyle]}
+      pointerEvents="box-none"
+      style={[styles.frame, positionStyle]}
     >
       <Touchable
         aria-label={getAccessibleName(stack)}
         onPress={() => onPress(riskIds)}
-        style={[styles.button, styles.passThrough]}
+        style={styles.button}
       >
         {isStack && <View style={[styles.dot, styles.rearDot, fillStyle]} />}
         <View style={[styles.dot, fillStyle]}>
@@ -89,8 +90,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     margin: -sizes.touchTarget / 2,
   },
-  passThrough: { pointerEvents: 'box-none' },
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,
