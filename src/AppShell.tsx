@@ -9,7 +9,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ConfirmationProvider } from './components/Common/ConfirmationProvider';
 import { NoticeSnackbar } from './components/Common/NoticeSnackbar';
 import { AppNavigation } from './navigation/AppNavigation';
-import { paperTheme } from './theme/libraryThemes';
 
 interface AppShellProps {
   initialNavigationState?: InitialState;
@@ -21,7 +20,8 @@ export function AppShell({ initialNavigationState }: AppShellProps): ReactElemen
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <PaperProvider theme={paperTheme}>
+          {/* With a `theme` prop, Paper would ignore the reduced-motion setting. */}
+          <PaperProvider>
             <StatusBar style="light" />
             <ConfirmationProvider>
               <AppNavigation initialState={initialNavigationState} />

@@ -10,7 +10,7 @@ import { RootNavigator } from './RootNavigator';
 import type { RootStackParamList } from './types';
 import { useJoinLink } from './useJoinLink';
 import { useCurrentUser } from '../hooks/session';
-import { navigationTheme } from '../theme/libraryThemes';
+import { navigationTheme } from '../theme/navigationTheme';
 
 export function AppNavigation({ initialState }: { initialState?: InitialState }): ReactElement {
   const isSignedIn = useCurrentUser() !== null;

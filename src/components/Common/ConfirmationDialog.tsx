@@ -6,6 +6,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { colors, radii, spacing } from '../../theme';
 
+const DIALOG_THEME = { colors: { backdrop: colors.backdrop } };
+
 export interface Confirmation {
   title: string;
   message: string;
@@ -27,7 +29,7 @@ export function ConfirmationDialog({
   onAnswer,
 }: ConfirmationDialogProps): ReactElement {
   return (
-    <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+    <Dialog visible theme={DIALOG_THEME} onDismiss={() => onAnswer(false)} style={styles.dialog}>
       <ScrollView role="alertdialog" aria-modal aria-label={title} style={styles.scrollView}>
         <View style={styles.content}>
           <AppText role="heading" variant="heading" align="center">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { colors, radii } from '../../theme';
 import { AppText } from '../Common/AppText';
@@ -38,9 +38,10 @@ export function JoinQrCode({ joinUrl, size }: JoinQrCodeProps): ReactElement {
     <View aria-hidden style={[styles.qrCode, { padding }]}>
       <QRCode
         value={joinUrl}
+        level="M"
         size={size - 2 * padding}
-        color={colors.panel}
-        backgroundColor={colors.text}
+        fgColor={colors.panel}
+        bgColor={colors.text}
       />
     </View>
   );
