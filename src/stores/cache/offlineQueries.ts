@@ -3,7 +3,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { queryKeys } from './queryKeys';
-import { invalidateChangedAssessment } from './reviewUpdates';
+import { invalidateChangedAssessment, invalidateSubmittedDrafts } from './reviewUpdates';
 import type { ApiClient } from '../../api/client';
 import { fetchOwnResponses } from '../../api/responses';
 import { fetchReview } from '../../api/reviews';
@@ -34,6 +34,9 @@ export function getReviewQuery(
     async queryFn() {
       const review = await fetchReview(client, reviewId);
       invalidateChangedAssessment(queryClient, review.currentRound);
+      if (review.members.find(({ isCurrentUser }) => isCurrentUser)?.status === 'submitted') {
+        invalidateSubmittedDrafts(queryClient, review.currentRound.id);
+      }
       return review;
     },
   };

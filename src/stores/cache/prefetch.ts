@@ -6,7 +6,12 @@ import { createSerialTask } from '../scheduling';
 import { getDeckQuery, getResponsesQuery, getReviewQuery, type Clients } from './offlineQueries';
 import { parseQueryKey, queryKeys } from './queryKeys';
 import { invalidateKeys } from './queryUpdates';
-import { getCachedReviews, getPreviousRound, invalidateChangedAssessment } from './reviewUpdates';
+import {
+  getCachedReviews,
+  getPreviousRound,
+  invalidateChangedAssessment,
+  invalidateSubmittedDrafts,
+} from './reviewUpdates';
 
 // Phones open 4 or 5 connections to a host. This leaves some for what the user is doing.
 const PREFETCH_CONCURRENCY = 2;
@@ -43,11 +48,7 @@ function invalidateChangedReview(queryClient: QueryClient, summary: ReviewSummar
     void invalidateKeys(queryClient, [reviewKey]);
   }
 
-  const responsesKey = queryKeys.responses(currentRound.id);
-  const responses = queryClient.getQueryData(responsesKey);
-  if (responses && responses.isSubmitted !== summary.isSubmitted) {
-    void invalidateKeys(queryClient, [responsesKey]);
-  }
+  if (summary.isSubmitted) invalidateSubmittedDrafts(queryClient, currentRound.id);
 }
 
 /** Removes the data of reviews that the user has left or was removed from. */

@@ -39,6 +39,14 @@ export function invalidateChangedAssessment(queryClient: QueryClient, round: Rou
   }
 }
 
+/** Invalidates responses that are cached as drafts although another device has submitted them. */
+export function invalidateSubmittedDrafts(queryClient: QueryClient, roundId: string): void {
+  const responsesKey = queryKeys.responses(roundId);
+  if (queryClient.getQueryData(responsesKey)?.isSubmitted === false) {
+    void invalidateKeys(queryClient, [responsesKey]);
+  }
+}
+
 export function patchReviewSummary(
   queryClient: QueryClient,
   reviewId: string,
