@@ -45,7 +45,9 @@ async def replace_library(
 
 
 @router.delete("/libraries/{library_id}", status_code=204)
-async def delete_library(library_id: UUID, user: CurrentUser, session: DatabaseSession) -> None:
+async def delete_library(
+    library_id: UUID, user: LockedCurrentUser, session: DatabaseSession
+) -> None:
     library = await service.lock_own_library(session, user, library_id)
     await service.delete_library(session, library)
     await session.commit()

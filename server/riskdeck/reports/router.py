@@ -2,6 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Response, status
 
+from riskdeck.accounts.dependencies import lock_current_user
 from riskdeck.database import DatabaseSession
 from riskdeck.mail.service import MailerDependency
 from riskdeck.reports import service
@@ -71,7 +72,9 @@ async def get_register_csv(report: MemberReport) -> Response:
     return build_download(content, CSV_TYPE, build_file_name(report, "register.csv"))
 
 
-@router.post("/email", status_code=status.HTTP_204_NO_CONTENT)
+@router.post(
+    "/email", status_code=status.HTTP_204_NO_CONTENT, dependencies=[Depends(lock_current_user)]
+)
 async def email_matrix(
     session: DatabaseSession, access: MemberRound, mailer: MailerDependency
 ) -> None:

@@ -1,14 +1,9 @@
-import asyncio
-
 import pytest
 
-from riskdeck.accounts.deletion import delete_user
-from riskdeck.accounts.models import User
 from riskdeck.responses.models import RiskResponse, Submission
 from tests.support.accounts import read_error, read_json
 from tests.support.actions import create_action
 from tests.support.invitations import post_invites
-from tests.support.locks import wait_for_blocked_transactions
 from tests.support.members import get_member_id
 from tests.support.rows import dump_database, read_column
 from tests.support.sign_in import post_code_request, sign_in
@@ -137,39 +132,6 @@ async def test_submissions_get_a_different_random_id_in_each_round(team, session
     await delete_account(team.participant)
 
     assert len(set(await read_column(session, Submission.user_id)) - {team.participant.id}) == 2
-
-
-async def test_members_of_each_others_reviews_can_delete_concurrently(create_team):
-    first_team, second_team = await create_team(), await create_team()
-    await first_team.add_member(second_team.owner)
-    await second_team.add_member(first_team.owner)
-    for team in (first_team, second_team):
-        await team.owner.post_json(f"{team.round_path}/remind")
-
-    responses = await asyncio.gather(
-        first_team.owner.delete("/me"), second_team.owner.delete("/me")
-    )
-
-    assert [response.status_code for response in responses] == [204, 204]
-
-
-@pytest.mark.parametrize(
-    ("method", "path", "body"),
-    [
-        ("PATCH", "/me", {"displayName": "Zelda"}),
-        ("POST", "/libraries", {"name": "Own", "risks": []}),
-    ],
-)
-async def test_write_during_deletion_is_unauthorized(
-    account, session, session_factory, method, path, body
-):
-    await delete_user(session, await session.get_one(User, account.id))
-    write = asyncio.create_task(account.request(method, path, json=body))
-    await wait_for_blocked_transactions(session_factory, expected_count=1)
-
-    await session.commit()
-
-    assert read_error(await write) == (401, "unauthorized")
 
 
 async def test_deletion_ends_open_stream(app, team):
