@@ -9,7 +9,8 @@ from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -18,10 +19,18 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 # One event loop cannot keep more connections busy, and writes to a round queue on its row lock.
 DEFAULT_POOL_SIZE = 8
+# Without it, a host that dies in a transaction keeps its locks until TCP notices, hours later.
+IDLE_TRANSACTION_TIMEOUT = "60s"
 
 
 def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def set_idle_timeout(connection: DBAPIConnection, _pool_entry: object) -> None:
+    statement = f"SET idle_in_transaction_session_timeout = '{IDLE_TRANSACTION_TIMEOUT}'"
+    connection.cursor().execute(statement)
+    connection.commit()
 
 
 @asynccontextmanager
@@ -36,6 +45,7 @@ async def open_connection_pool(
         # Keeps addresses and ratings out of logged exceptions.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "connect", set_idle_timeout)
     try:
         yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
     finally:
