@@ -32,6 +32,11 @@ export async function openInvite(page: Page, title?: string): Promise<void> {
 }
 
 /** Starts on Invite. */
+export async function readJoinCode(page: Page): Promise<string> {
+  return page.getByRole('heading', { name: /^Join code/ }).innerText();
+}
+
+/** Starts on Invite. */
 export async function sendInvites(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Invite by email' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).tap();
@@ -47,6 +52,12 @@ export async function joinWithCode(page: Page, text: string): Promise<void> {
 /** Starts on Review detail. */
 export async function chooseReviewMenuItem(page: Page, label: string): Promise<void> {
   await page.getByRole('button', { name: 'Review options' }).tap();
+  await page.getByRole('menuitem', { name: label }).tap();
+}
+
+/** `name` is a member's display name, or an invited address. */
+export async function chooseMemberMenuItem(page: Page, name: string, label: string): Promise<void> {
+  await page.getByRole('button', { name: `Options for ${name}` }).tap();
   await page.getByRole('menuitem', { name: label }).tap();
 }
 

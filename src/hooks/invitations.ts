@@ -39,10 +39,10 @@ export function useSendInvites(reviewId: string): FormMutation<{ emails: string[
   });
 }
 
-export function useResendInvite(reviewId: string): Mutation<{ email: string }, Review> {
+export function useResendInvite(reviewId: string, email: string): Mutation<void, Review> {
   const { client } = useAccount();
   return useMutation({
-    mutationFn: ({ email }) => sendInvites(client, reviewId, [email]),
+    mutationFn: () => sendInvites(client, reviewId, [email]),
     onSuccess: useReviewResultHandler(),
   });
 }

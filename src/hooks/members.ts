@@ -44,10 +44,10 @@ export function useLeaveReview(reviewId: string): Mutation {
 }
 
 /** Removes a member, or withdraws an invitation. */
-export function useRemoveMember(reviewId: string): Mutation<{ memberId: string }, Review> {
+export function useRemoveMember(reviewId: string, memberId: string): Mutation<void, Review> {
   const { client } = useAccount();
   return useMutation({
-    mutationFn: ({ memberId }) => removeMember(client, reviewId, memberId),
+    mutationFn: () => removeMember(client, reviewId, memberId),
     onSuccess: useReviewResultHandler(),
   });
 }

@@ -35,12 +35,13 @@ export function useReview(reviewId: string): UseQueryResult<Review> {
 }
 
 /** All of the review's risks, including those that were retired before the current round. */
-export function useReviewRisks(reviewId: string, isEnabled: boolean): UseQueryResult<Risk[]> {
+export function useReviewRisks({ id, currentRound }: Review): UseQueryResult<Risk[]> {
   const { client } = useAccount();
   return useQuery({
-    queryKey: queryKeys.reviewRisks(reviewId),
-    queryFn: () => fetchReviewRisks(client, reviewId),
-    enabled: isEnabled,
+    queryKey: queryKeys.reviewRisks(id),
+    queryFn: () => fetchReviewRisks(client, id),
+    // The deck of round 1 already holds every risk.
+    enabled: currentRound.number > 1,
   });
 }
 

@@ -63,7 +63,7 @@ export function InviteForm({ reviewId }: { reviewId: string }): ReactElement {
   return (
     <TextField
       label="Invite by email"
-      placeholder="One address, or paste a list"
+      placeholder="One address or a list"
       value={text}
       error={error}
       onChangeText={handleChangeText}

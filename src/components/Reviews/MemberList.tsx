@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { GroupedList, type ListFrameProps } from './GroupedList';
-import { InvitedMemberRow } from './InvitedMemberRow';
-import { listInvitedMembers, listJoinedMembers } from './memberOrder';
+import { InvitationRow, OtherInvitationsRow } from './InvitationRows';
+import { buildInvitationItems, buildJoinedItems, type MemberItem } from './memberItems';
 import { MemberRow } from './MemberRow';
 import type { Member, Review } from '../../api/types';
 import { formatCount } from '../../utils/text';
@@ -21,33 +21,39 @@ export function MemberList({
   actions,
   ...listProps
 }: MemberListProps): ReactElement {
-  const joinedMembers = listJoinedMembers(members);
+  const joinedItems = buildJoinedItems(members);
   // An invitation to an archived review can no longer be accepted.
-  const invitedMembers = review.status === 'active' ? listInvitedMembers(members) : [];
-  const rowProps = { reviewId: review.id, canRemove: review.role === 'owner' };
+  const invitedMembers =
+    review.status === 'active' ? members.filter(({ status }) => status === 'invited') : [];
+  const hasMenuColumn = review.role === 'owner' && joinedItems.length > 1;
+
+  // The keys stop a recycled row from keeping another member's open menu or pending request.
+  function renderItem(item: MemberItem): ReactElement {
+    if (item.type === 'otherInvitations') return <OtherInvitationsRow count={item.count} />;
+    const { id, member } = item;
+    return item.type === 'invitation' ? (
+      <InvitationRow key={id} review={review} member={member} email={item.email} />
+    ) : (
+      <MemberRow key={id} review={review} member={member} hasMenuColumn={hasMenuColumn} />
+    );
+  }
 
   return (
     <GroupedList
       sections={[
         {
           key: 'joined',
-          title: formatCount(joinedMembers.length, 'member'),
+          title: formatCount(joinedItems.length, 'member'),
           actions,
-          items: joinedMembers,
+          items: joinedItems,
         },
         {
           key: 'invited',
           title: formatCount(invitedMembers.length, 'invitation'),
-          items: invitedMembers,
+          items: buildInvitationItems(invitedMembers),
         },
       ]}
-      renderItem={(member) =>
-        member.status === 'invited' ? (
-          <InvitedMemberRow member={member} {...rowProps} />
-        ) : (
-          <MemberRow member={member} {...rowProps} />
-        )
-      }
+      renderItem={renderItem}
       {...listProps}
     />
   );

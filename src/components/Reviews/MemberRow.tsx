@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Member } from '../../api/types';
+import { getRemovalConfirmation } from './confirmations';
+import { SavingSpinner } from './SavingSpinner';
+import { StackedRow } from './StackedRow';
+import { useConfirmedMutation } from './useConfirmedMutation';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
+import type { Member, Review } from '../../api/types';
 import { useRemoveMember } from '../../hooks/members';
 import { sizes } from '../../theme';
+import { AppText } from '../Common/AppText';
 import { Avatar } from '../Common/Avatar';
 import { Badge } from '../Common/Badge';
-import { useConfirmation } from '../Common/ConfirmationProvider';
 import { ListRow } from '../Common/ListRow';
 import { OverflowMenu } from '../Common/OverflowMenu';
 
@@ -16,58 +21,68 @@ function StatusBadge({ member }: { member: Member }): ReactElement {
   return <Badge label="Joined" tone="attention" />;
 }
 
-export interface MemberRowProps {
-  reviewId: string;
+interface MemberMenuProps {
+  review: Review;
   member: Member;
-  canRemove: boolean;
 }
 
-export function MemberRow({ reviewId, member, canRemove }: MemberRowProps): ReactElement {
-  const requestConfirmation = useConfirmation();
-  const removeMember = useRemoveMember(reviewId);
-  const name = member.displayName ?? '';
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Remove ${name}?`,
-      message: `${member.email} loses access at once. Anything they submitted still counts. To stop them joining again, also reset the join code.`,
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) removeMember.mutate({ memberId: member.id });
-  }
-
-  const menu = (
-    <View style={styles.menu}>
-      {!member.isCurrentUser && (
-        <OverflowMenu
-          label={`Options for ${name}`}
-          placement="row"
-          items={[
-            {
-              label: 'Remove from review',
-              icon: 'user-x',
-              isDestructive: true,
-              onPress: confirmRemoval,
-            },
-          ]}
-        />
-      )}
-    </View>
+function MemberMenu({ review, member }: MemberMenuProps): ReactElement {
+  const removeMember = useConfirmedMutation(
+    useRemoveMember(review.id, member.id),
+    getRemovalConfirmation(review, member),
   );
+  if (removeMember.isPending) return <SavingSpinner />;
 
   return (
-    <ListRow
-      leading={<Avatar name={name} />}
-      title={member.isCurrentUser ? `${name} (you)` : name}
-      subtitle={member.role === 'owner' ? 'Owner' : undefined}
-      trailing={<StatusBadge member={member} />}
-      action={canRemove && menu}
+    <OverflowMenu
+      label={`Options for ${member.displayName}`}
+      placement="row"
+      items={[
+        {
+          label: 'Remove from review',
+          icon: 'user-x',
+          isDestructive: true,
+          onPress: removeMember.requestRun,
+        },
+      ]}
     />
   );
 }
 
+interface MemberRowProps extends MemberMenuProps {
+  /** The user's own row leaves the column empty, so that the badges line up. */
+  hasMenuColumn: boolean;
+}
+
+export function MemberRow({ review, member, hasMenuColumn }: MemberRowProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
+  const name = member.displayName ?? '';
+  const roleLabel = member.role === 'owner' ? 'Owner' : undefined;
+  const rowProps = {
+    leading: <Avatar name={name} />,
+    title: member.isCurrentUser ? `${name} (you)` : name,
+    action: hasMenuColumn && (
+      <View style={styles.menu}>
+        {!member.isCurrentUser && <MemberMenu review={review} member={member} />}
+      </View>
+    ),
+  };
+
+  if (!isNarrowScreen) {
+    return (
+      <ListRow {...rowProps} subtitle={roleLabel} trailing={<StatusBadge member={member} />} />
+    );
+  }
+  return (
+    <StackedRow {...rowProps}>
+      <StatusBadge member={member} />
+      <AppText variant="secondary" color="secondaryText">
+        {roleLabel}
+      </AppText>
+    </StackedRow>
+  );
+}
+
 const styles = StyleSheet.create({
-  // The owner's own row has no menu, and keeps the width so that the badges line up.
   menu: { width: sizes.touchTarget },
 });

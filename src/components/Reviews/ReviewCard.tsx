@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CueLabel } from './CueLabel';
 import { ReviewCover } from './ReviewCover';
@@ -10,7 +10,7 @@ import { SplitRow } from './SplitRow';
 import type { ReviewSummary } from '../../api/types';
 import { useCachedAssessment } from '../../hooks/assessment';
 import type { RootNavigation } from '../../navigation/types';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../Common/AppText';
 import { Badge } from '../Common/Badge';
@@ -25,59 +25,80 @@ export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement 
   const statusLabel = review.status === 'archived' ? 'Archived' : ROUND_STATUS_LABELS[round.status];
   const roundLabel = `Round ${round.number}`;
   const progressLabel = `${statusLabel} · ${formatSubmittedCount(round)}`;
-  const actionsLabel =
-    assignedActionCount > 0 && `${formatCount(assignedActionCount, 'open action')} for you`;
-  const labels = [review.title, formatTypeAndCadence(review), roundLabel, progressLabel];
+  const actionsLabel = `${formatCount(assignedActionCount, 'open action')} for you`;
+  const labels = [
+    review.title,
+    formatTypeAndCadence(review),
+    roundLabel,
+    progressLabel,
+    cue?.label,
+  ];
+
+  function openScreen(routeName: 'ReviewDetail' | 'Actions'): void {
+    // The search field stays mounted below the next screen, and could keep the keyboard open.
+    Keyboard.dismiss();
+    navigation.navigate(routeName, { reviewId: review.id });
+  }
 
   return (
-    <Touchable
-      aria-label={[...labels, cue?.label, actionsLabel].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('ReviewDetail', { reviewId: review.id })}
-      style={styles.card}
-    >
-      <ReviewCover review={review} />
-      <View style={styles.body}>
-        <View style={styles.row}>
-          <AppText variant="heading" numberOfLines={3} style={styles.fill}>
-            {review.title}
-          </AppText>
-          <Badge label={roundLabel} />
+    <View style={styles.card}>
+      <Touchable
+        aria-label={labels.filter(Boolean).join(', ')}
+        onPress={() => openScreen('ReviewDetail')}
+      >
+        <ReviewCover review={review} />
+        <View style={styles.body}>
+          <SplitRow>
+            <AppText variant="heading" style={styles.title}>
+              {review.title}
+            </AppText>
+            <Badge label={roundLabel} />
+          </SplitRow>
+          {/* The key stops a recycled card's bar from animating from another review's value. */}
+          <ProgressBar
+            key={review.id}
+            label="Submissions"
+            value={round.submittedCount}
+            total={round.memberCount}
+          />
+          <SplitRow>
+            <AppText variant="secondary" color="secondaryText">
+              {progressLabel}
+            </AppText>
+            {cue && <CueLabel cue={cue} />}
+          </SplitRow>
         </View>
-        {/* The key stops a recycled card's bar from animating from another review's value. */}
-        <ProgressBar
-          key={review.id}
-          label="Submissions"
-          value={round.submittedCount}
-          total={round.memberCount}
-        />
-        <SplitRow>
-          <AppText variant="secondary" color="secondaryText">
-            {progressLabel}
-          </AppText>
-          {cue && <CueLabel cue={cue} />}
-        </SplitRow>
-      </View>
-      {actionsLabel && (
-        <View style={[styles.row, styles.actions]}>
+      </Touchable>
+      {assignedActionCount > 0 && (
+        <Touchable
+          aria-label={`${actionsLabel} in ${review.title}`}
+          onPress={() => openScreen('Actions')}
+          style={styles.actions}
+        >
           <Icon name="check-square" size={16} color="link" />
-          <AppText variant="secondary" color="softText" style={styles.fill}>
+          <AppText variant="secondary" color="softText" style={styles.actionsLabel}>
             {actionsLabel}
           </AppText>
-        </View>
+          <Icon name="chevron-right" size={18} color="secondaryText" />
+        </Touchable>
       )}
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.card },
   body: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  title: { flexShrink: 1 },
   actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.screen,
   },
+  actionsLabel: { flex: 1 },
 });

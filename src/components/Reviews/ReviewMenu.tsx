@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 
 import {
   ARCHIVE_CONFIRMATION,
+  getLeaveConfirmation,
   getReopenConfirmation,
-  LEAVE_CONFIRMATION,
   RESET_CODE_CONFIRMATION,
 } from './confirmations';
 import { canManageReview } from './permissions';
+import { SavingSpinner } from './SavingSpinner';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Review } from '../../api/types';
 import { useLeaveReview } from '../../hooks/members';
@@ -30,12 +31,20 @@ export function ReviewMenu({ review }: { review: Review }): ReactElement {
   const resetJoinCode = useConfirmedMutation(
     useResetJoinCode(reviewId),
     RESET_CODE_CONFIRMATION,
-    () => navigation.navigate('Invite', { reviewId }),
+    () => {
+      showNotice('Here is the new join code.');
+      navigation.navigate('Invite', { reviewId });
+    },
   );
   const archiveReview = useConfirmedMutation(useArchiveReview(reviewId), ARCHIVE_CONFIRMATION);
-  const leaveReview = useConfirmedMutation(useLeaveReview(reviewId), LEAVE_CONFIRMATION, () =>
-    navigation.popToTop(),
+  const leaveReview = useConfirmedMutation(
+    useLeaveReview(reviewId),
+    getLeaveConfirmation(review),
+    () => navigation.popToTop(),
   );
+
+  const mutations = [reopenRound, resetJoinCode, archiveReview, leaveReview];
+  if (mutations.some(({ isPending }) => isPending)) return <SavingSpinner />;
 
   const canManage = canManageReview(review);
   // Reopening an open round unlocks its submissions. For a closed round, the footer has the button.

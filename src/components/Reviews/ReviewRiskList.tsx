@@ -6,6 +6,7 @@ import { canManageReview, canRetireRisks } from './permissions';
 import { RetryCallout } from './RetryCallout';
 import { ReviewRiskRow } from './ReviewRiskRow';
 import type { Review, Risk } from '../../api/types';
+import { useLiveRound } from '../../hooks/liveRound';
 import { useReviewRisks } from '../../hooks/reviews';
 import { useDeck } from '../../hooks/rounds';
 import type { RootNavigation } from '../../navigation/types';
@@ -46,9 +47,12 @@ interface ReviewRiskListProps {
 export function ReviewRiskList({ review, searchText }: ReviewRiskListProps): ReactElement {
   const { id: roundId, number: roundNumber } = review.currentRound;
   const deckQuery = useDeck(roundId);
-  // The first deck holds all of the review's risks, so only a later one can lack some.
-  const shouldListEarlierRisks = canRetireRisks(review) && roundNumber > 1;
-  const allRisksQuery = useReviewRisks(review.id, shouldListEarlierRisks);
+  const allRisksQuery = useReviewRisks(review);
+  useLiveRound(review.id, roundId);
+
+  function refreshRisks(): Promise<unknown> {
+    return Promise.all([deckQuery.refetch(), allRisksQuery.refetch()]);
+  }
 
   function renderList(deck: readonly Risk[]): ReactElement {
     const deckRiskIds = new Set(deck.map(({ id }) => id));
@@ -85,7 +89,7 @@ export function ReviewRiskList({ review, searchText }: ReviewRiskListProps): Rea
           searchText === '' && canManageReview(review) && <RetirementCallout review={review} />
         }
         footer={footer}
-        onRefresh={deckQuery.refetch}
+        onRefresh={refreshRisks}
       />
     );
   }

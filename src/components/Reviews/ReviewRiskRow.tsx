@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { canRetireRisks } from './permissions';
+import { SavingSpinner } from './SavingSpinner';
 import type { Review, Risk } from '../../api/types';
 import { useSetRiskRetired } from '../../hooks/reviews';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Badge } from '../Common/Badge';
 import { LinkButton } from '../Common/LinkButton';
 import { RiskPreviewRow } from '../Libraries/RiskPreviewRow';
@@ -44,7 +45,7 @@ export function ReviewRiskRow({ review, risk, isInCurrentDeck }: ReviewRiskRowPr
       {canRetireRisks(review) && (
         <View style={styles.button}>
           {isSaving ? (
-            <ActivityIndicator aria-label="Saving" color={colors.link} />
+            <SavingSpinner />
           ) : (
             <LinkButton
               label={buttonLabel}

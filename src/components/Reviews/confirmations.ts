@@ -1,4 +1,4 @@
-import type { Round } from '../../api/types';
+import type { Member, Review, Round } from '../../api/types';
 import { formatCount } from '../../utils/text';
 import type { Confirmation } from '../Common/ConfirmationDialog';
 
@@ -17,12 +17,40 @@ export const ARCHIVE_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
-export const LEAVE_CONFIRMATION: Confirmation = {
-  title: 'Leave this review?',
-  message: 'Anything you submitted still counts. You’ll need the join code to come back.',
-  confirmLabel: 'Leave',
-  isDestructive: true,
-};
+export function getLeaveConfirmation({ status }: Review): Confirmation {
+  const rejoinNote =
+    status === 'active'
+      ? 'You’ll need the join code to come back.'
+      : 'It is archived, so you cannot join again.';
+  return {
+    title: 'Leave this review?',
+    message: `${rejoinNote} Anything you submitted still counts.`,
+    confirmLabel: 'Leave',
+    isDestructive: true,
+  };
+}
+
+export function getRemovalConfirmation({ status }: Review, member: Member): Confirmation {
+  const rejoinNote =
+    status === 'active'
+      ? 'They can rejoin until you reset the join code.'
+      : 'The review is archived, so they cannot rejoin.';
+  return {
+    title: `Remove ${member.displayName}?`,
+    message: `${member.email} loses access at once. Anything they submitted still counts. ${rejoinNote}`,
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  };
+}
+
+export function getWithdrawalConfirmation(email: string): Confirmation {
+  return {
+    title: 'Withdraw this invitation?',
+    message: `${email} can still use the join code in their email, until you reset it.`,
+    confirmLabel: 'Withdraw',
+    isDestructive: true,
+  };
+}
 
 function describeClosing({ memberCount, submittedCount }: Round): string {
   const pendingCount = memberCount - submittedCount;

@@ -2,7 +2,7 @@ import { isEmailAddress } from '../../utils/formSchemas';
 
 const QUOTED_NAME_PATTERN = /["“][^"“”<>]*["”]\s*(?=<)/g;
 // Outlook copies `Nair, Priya <address>; …` without quotes. This matches the capitalised surname.
-const SURNAME_PATTERN = /(^|[;\n]) *[^\sa-z,;@<>][^\n.,;@<>]*,(?= [^\n,;@<>]+<)/g;
+const SURNAME_PATTERN = /(^|[;>\n]) *[^\sa-z,;@<>][^\n.,;@<>]*,(?= [^\n,;@<>]+<)/g;
 const SEPARATOR_PATTERN = /[,;、\t\r\n]/;
 // A single-line input turns pasted line breaks into spaces, so spaces separate addresses too.
 const TOKEN_PATTERN = /<[^<>]*>|<?[^\s<]+/g;
@@ -43,7 +43,7 @@ export function parseEmailList(text: string): EmailList {
   const entries = text
     .normalize('NFKC')
     .replace(QUOTED_NAME_PATTERN, ';')
-    .replace(SURNAME_PATTERN, ';')
+    .replace(SURNAME_PATTERN, '$1;')
     .split(SEPARATOR_PATTERN)
     .flatMap(splitSegment);
 

@@ -37,6 +37,14 @@ export function JoinReviewScreen({ navigation, route }: ScreenProps<'JoinReview'
     setError(nextCode === null ? 'We found no join code in that text.' : undefined);
   }
 
+  function openReview(reviewId: string): void {
+    // A join link can open this screen above those of another review, which must not stay below.
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Home' }, { name: 'ReviewDetail', params: { reviewId } }],
+    });
+  }
+
   function submitCode(): void {
     if (joinReview.isPending) return;
     if (code.length < JOIN_CODE_LENGTH) {
@@ -47,7 +55,7 @@ export function JoinReviewScreen({ navigation, route }: ScreenProps<'JoinReview'
     joinReview.mutate(
       { code },
       {
-        onSuccess: (review) => navigation.replace('ReviewDetail', { reviewId: review.id }),
+        onSuccess: (review) => openReview(review.id),
         onError: (joinError) => setError(getErrorMessage(joinError)),
       },
     );

@@ -37,7 +37,7 @@ export function NewReviewScreen({ navigation, route }: ScreenProps<'NewReview'>)
     resolver: standardSchemaResolver(reviewSchema),
     defaultValues: { title: '', cadence: 'none', description: '' },
   });
-  const { isDirty, isSubmitted } = formState;
+  const { isDirty, isSubmitting } = formState;
   const disableGuard = useDiscardGuard(
     isDirty || type !== DEFAULT_TYPE || pickedLibraryId !== undefined,
   );
@@ -46,9 +46,7 @@ export function NewReviewScreen({ navigation, route }: ScreenProps<'NewReview'>)
 
   function getLibraryError(): string | undefined {
     if (library?.riskCount === 0) return 'Add a risk to this library, or choose another.';
-    if (library) return undefined;
-    if (librariesQuery.error) return getErrorMessage(librariesQuery.error);
-    return isSubmitted ? 'The libraries are still loading. Try again in a moment.' : undefined;
+    return !library && librariesQuery.error ? getErrorMessage(librariesQuery.error) : undefined;
   }
 
   function openInvite(reviewId: string): void {
@@ -64,12 +62,15 @@ export function NewReviewScreen({ navigation, route }: ScreenProps<'NewReview'>)
     });
   }
 
-  const submitForm = handleSubmit((values) => {
+  const submitForm = handleSubmit(async (values) => {
     // The keyboard would cover the library's error.
     Keyboard.dismiss();
-    if (!library || library.riskCount === 0) return;
+    const libraries = librariesQuery.data ?? (await librariesQuery.refetch()).data ?? [];
+    const loadedLibrary = selectLibrary(libraries, type, pickedLibraryId);
+    // The user may have discarded the form while the libraries were loading.
+    if (!loadedLibrary?.riskCount || !navigation.isFocused()) return;
     createReview.mutate(
-      { ...values, type, libraryId: library.id },
+      { ...values, type, libraryId: loadedLibrary.id },
       { onSuccess: (review) => openInvite(review.id), onError: handleError },
     );
   });
@@ -77,7 +78,11 @@ export function NewReviewScreen({ navigation, route }: ScreenProps<'NewReview'>)
   return (
     <Screen
       header={
-        <FormHeader title="New review" isSaving={createReview.isPending} onSave={submitForm} />
+        <FormHeader
+          title="New review"
+          isSaving={isSubmitting || createReview.isPending}
+          onSave={submitForm}
+        />
       }
     >
       <ScreenScrollView>
