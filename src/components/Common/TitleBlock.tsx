@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { colors, spacing } from '../../theme';
 
+// A longer title at the full size would take up most of a small screen.
+const MAX_FULL_SIZE_LENGTH = 36;
+
 interface TitleBlockProps extends PropsWithChildren {
   title: string;
 }
@@ -12,7 +15,7 @@ interface TitleBlockProps extends PropsWithChildren {
 export function TitleBlock({ title, children }: TitleBlockProps): ReactElement {
   return (
     <View style={styles.block}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant={title.length <= MAX_FULL_SIZE_LENGTH ? 'title' : 'subtitle'}>
         {title}
       </AppText>
       {children}
