@@ -21,7 +21,8 @@ export const services: Service[] = [
     name: 'api',
     prefixColor: 'cyan',
     command: [
-      'poetry -P server run uvicorn --factory dev.backend.server:create_development_app',
+      // Poetry can give its scripts a shebang that only resolves from server/.
+      'poetry -P server run python -m uvicorn --factory dev.backend.server:create_development_app',
       `--host 0.0.0.0 --port ${ports.API_PORT} --log-level warning`,
       '--reload --reload-dir server/riskdeck',
     ].join(' '),
