@@ -51,7 +51,7 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose
-        topInset={insets.top + spacing.xl}
+        topInset={insets.top + spacing.md}
         onClose={onClose}
       >
         <BottomSheetScrollView tabIndex={0}>
