@@ -35,7 +35,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['e2e/screenshots/**', 'e2e/benchmark/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: 'e2e/benchmark', workers: 1, timeout: 600_000 },
   ],
 });

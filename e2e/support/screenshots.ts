@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { findSeriousViolations, findSmallTargets } from './accessibility';
 import { PROJECT_DIRECTORY } from './environment';
 import { emulatePhone, SMALL_PHONE, STANDARD_PHONE } from './phones';
 
@@ -11,7 +11,7 @@ const CAPTURE_INTERVAL_MS = 200;
 const MAX_CAPTURE_COUNT = 6;
 
 /**
- * Writes `screenshots/<size>/<name>.png` for both phones, and checks each with axe.
+ * Writes `screenshots/<size>/<name>.png` for both phones, and checks their accessibility.
  * `onResize` restores what a resize loses, such as an open menu or a scroll position.
  */
 export async function captureScreen(
@@ -29,6 +29,7 @@ export async function captureScreen(
     );
     // A soft assertion fails the test but lets it capture its remaining screens.
     expect.soft(await findSeriousViolations(page), `axe findings on ${size}/${name}`).toEqual([]);
+    expect.soft(await findSmallTargets(page), `small targets on ${size}/${name}`).toEqual([]);
   }
 }
 
@@ -43,12 +44,4 @@ async function saveSettledScreenshot(page: Page, filePath: string): Promise<void
     }
     previousImage = image;
   }
-}
-
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  // Legacy mode runs in the page itself. The default opens a second tab for each analysis.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
