@@ -4,7 +4,7 @@ import re
 import unicodedata
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict
+from pydantic import AfterValidator, AliasChoices, AliasGenerator, BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
 from riskdeck.invisible_text import remove_invisible_text
@@ -33,7 +33,12 @@ class OutputModel(ApiModel):
     """A response body. Every field is always present, so OpenAPI marks all as required."""
 
     model_config = ConfigDict(
-        from_attributes=True, json_schema_serialization_defaults_required=True
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+        # The name comes first: looking up an alias on a row raises an exception, which is slow.
+        alias_generator=AliasGenerator(
+            to_camel, validation_alias=lambda name: AliasChoices(name, to_camel(name))
+        ),
     )
 
 
