@@ -2,6 +2,7 @@ import hashlib
 import secrets
 from datetime import timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,6 +12,13 @@ from riskdeck.clock import get_current_time
 SESSION_LIFETIME = timedelta(days=90)
 # The expiry moves at most this often, so that most requests write nothing to authenticate.
 SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
+
+USER_SESSION_QUERY = (
+    select(UserSession, User)
+    .join(User)
+    .where(UserSession.token_hash == bindparam("token_hash"))
+    .where(UserSession.expires_at > bindparam("current_time"))
+)
 
 
 def hash_secret(secret: str) -> str:
@@ -28,12 +36,8 @@ def create_user_session(session: AsyncSession, user: User) -> str:
 async def find_user_session(
     session: AsyncSession, token_hash: str
 ) -> tuple[UserSession, User] | None:
-    result = await session.exec(
-        select(UserSession, User)
-        .join(User)
-        .where(UserSession.token_hash == token_hash, UserSession.expires_at > get_current_time())
-    )
-    return result.first()
+    parameters = {"token_hash": token_hash, "current_time": get_current_time()}
+    return (await session.exec(USER_SESSION_QUERY, params=parameters)).first()
 
 
 def is_renewal_due(user_session: UserSession) -> bool:
