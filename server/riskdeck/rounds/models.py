@@ -51,8 +51,9 @@ class RoundRisk(TableModel, table=True):
     """A card in a round's deck."""
 
     __tablename__ = "round_risks"
+    # PostgreSQL may check a response's foreign key with this index. Without `round_id`, that would
+    # read the risk's row in every round.
+    __table_args__ = (Index(None, "risk_id", "round_id"),)
 
     round_id: UUID = Field(primary_key=True, foreign_key="rounds.id", ondelete="CASCADE")
-    risk_id: UUID = Field(
-        primary_key=True, foreign_key="risk_items.id", ondelete="CASCADE", index=True
-    )
+    risk_id: UUID = Field(primary_key=True, foreign_key="risk_items.id", ondelete="CASCADE")
