@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -80,6 +81,8 @@ async def run_services(app: FastAPI, settings: Settings) -> AsyncIterator[None]:
         app.state.session_factory = session_factory
         app.state.broadcaster = broadcaster
         await seed_built_in_libraries(session_factory)
+        # Otherwise each full garbage collection scans every loaded module, and pauses all requests.
+        gc.freeze()
         yield
 
 

@@ -138,6 +138,7 @@ export function createReview(overrides: Partial<Review> = {}): Review {
     rounds: [currentRound],
     members: [createCurrentMember()],
     retiredRiskIds: [],
+    lastSubmittedRoundId: null,
     ...overrides,
   };
 }

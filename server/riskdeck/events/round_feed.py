@@ -2,8 +2,8 @@ import asyncio
 import logging
 from uuid import UUID
 
-from sqlalchemy import ARRAY, String
-from sqlmodel import any_, col, literal, select
+from sqlalchemy import ARRAY, String, bindparam
+from sqlmodel import any_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sse_starlette import ServerSentEvent
 
@@ -21,6 +21,17 @@ logger = logging.getLogger(__name__)
 # Changes within this interval are coalesced into one refresh.
 MIN_REFRESH_INTERVAL_SECONDS = 0.05
 RETRY_INTERVAL_SECONDS = 1
+
+ROUND_QUERY = select(Round).where(Round.id == bindparam("round_id"))
+AUTHORIZED_TOKENS_QUERY = (
+    select(UserSession.token_hash)
+    .join(ReviewMember, col(ReviewMember.user_id) == UserSession.user_id)
+    .where(
+        ReviewMember.review_id == bindparam("review_id"),
+        UserSession.token_hash == any_(bindparam("token_hashes", type_=ARRAY(String))),
+        UserSession.expires_at > bindparam("current_time"),
+    )
+)
 
 
 class RoundFeed:
@@ -60,7 +71,8 @@ class RoundFeed:
         # first events are never older than the subscription itself.
         subscriptions = list(self.subscriptions)
         async with self._session_factory() as session:
-            review_round = await session.get_one(Round, self._round_id)
+            result = await session.exec(ROUND_QUERY, params={"round_id": self._round_id})
+            review_round = result.one()
             if review_round.results_version != self._results_version:
                 serialized_results = await get_serialized_results(session, self._round_id)
                 self._results_event = encode_event("results", serialized_results.decode())
@@ -86,14 +98,9 @@ async def find_authorized_tokens(
     session: AsyncSession, review_id: UUID, subscriptions: list[Subscription]
 ) -> set[str]:
     """Return the token hashes of `subscriptions` that are still signed in as a member."""
-    token_hashes = [subscription.token_hash for subscription in subscriptions]
-    result = await session.exec(
-        select(UserSession.token_hash)
-        .join(ReviewMember, col(ReviewMember.user_id) == UserSession.user_id)
-        .where(
-            ReviewMember.review_id == review_id,
-            UserSession.token_hash == any_(literal(token_hashes, ARRAY(String))),
-            UserSession.expires_at > get_current_time(),
-        )
-    )
-    return set(result)
+    parameters = {
+        "review_id": review_id,
+        "token_hashes": [subscription.token_hash for subscription in subscriptions],
+        "current_time": get_current_time(),
+    }
+    return set(await session.exec(AUTHORIZED_TOKENS_QUERY, params=parameters))

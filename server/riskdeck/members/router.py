@@ -12,7 +12,6 @@ from riskdeck.members.schemas import JoinInput, Member
 from riskdeck.reviews.access import REVIEW_NOT_FOUND_DETAIL
 from riskdeck.reviews.dependencies import LockedMemberReview, LockedOwnerReview
 from riskdeck.reviews.details import get_review_detail
-from riskdeck.reviews.models import Review
 from riskdeck.reviews.schemas import ReviewDetail
 from riskdeck.rounds.dependencies import MemberRound
 from riskdeck.settings import SettingsDependency
@@ -58,7 +57,6 @@ async def remove_member(
 async def list_round_members(session: DatabaseSession, access: MemberRound) -> list[Member]:
     """Members with their status in this round. A closed round omits those who had not joined."""
     review_round = access.review_round
-    review = await session.get_one(Review, review_round.review_id)
     return await list_members(
-        session, review, review_round.id, access.user_id, joined_before=review_round.closed_at
+        session, review_round, access.user_id, joined_before=review_round.closed_at
     )

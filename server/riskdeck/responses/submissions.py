@@ -62,6 +62,9 @@ def build_submit_statement() -> Insert:
 
 
 SUBMIT_STATEMENT = build_submit_statement()
+SUBMISSION_QUERY = select(Submission).filter_by(
+    round_id=bindparam("round_id"), user_id=bindparam("user_id")
+)
 
 
 async def submit_responses(session: AsyncSession, review_round: Round, user_id: UUID) -> None:
@@ -79,7 +82,8 @@ async def submit_responses(session: AsyncSession, review_round: Round, user_id: 
 async def find_submission(
     session: AsyncSession, round_id: UUID, user_id: UUID
 ) -> Submission | None:
-    return await session.get(Submission, (round_id, user_id))
+    parameters = {"round_id": round_id, "user_id": user_id}
+    return (await session.exec(SUBMISSION_QUERY, params=parameters)).first()
 
 
 def get_submitted_answers(submission: Submission) -> dict[UUID, Answer]:

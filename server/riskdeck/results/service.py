@@ -1,6 +1,7 @@
 from fractions import Fraction
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,10 +16,13 @@ from riskdeck.results.scoring import RiskRatings, get_band, insert_unrated_risk,
 from riskdeck.rounds.deck import list_deck
 from riskdeck.rounds.models import Round, RoundRisk
 
+SERIALIZED_RESULTS_QUERY = select(RoundResults.serialized_results).where(
+    RoundResults.round_id == bindparam("round_id")
+)
+
 
 async def get_serialized_results(session: AsyncSession, round_id: UUID) -> bytes:
-    query = select(RoundResults.serialized_results).where(RoundResults.round_id == round_id)
-    return (await session.exec(query)).one()
+    return (await session.exec(SERIALIZED_RESULTS_QUERY, params={"round_id": round_id})).one()
 
 
 async def get_results(session: AsyncSession, round_id: UUID) -> Results:

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import and_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,6 +16,12 @@ from riskdeck.rounds.models import Round
 
 REVIEW_NOT_FOUND_DETAIL = "No review found"
 IS_CURRENT_ROUND = and_(Round.review_id == Review.id, Round.number == Review.current_round_number)
+ACCESS_QUERY = (
+    select(Review, Round, ReviewMember)
+    .join_from(Review, Round, IS_CURRENT_ROUND)
+    .join_from(Review, ReviewMember)
+    .where(Review.id == bindparam("review_id"), ReviewMember.user_id == bindparam("user_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -39,13 +46,8 @@ class LockedReviewAccess(ReviewAccess, LockedReview):
 
 async def get_review_access(session: AsyncSession, review_id: UUID, user_id: UUID) -> ReviewAccess:
     """Raise 404 unless the user has joined, so that outsiders cannot tell that a review exists."""
-    query = (
-        select(Review, Round, ReviewMember)
-        .join_from(Review, Round, IS_CURRENT_ROUND)
-        .join_from(Review, ReviewMember)
-        .where(Review.id == review_id, ReviewMember.user_id == user_id)
-    )
-    row = (await session.exec(query)).first()
+    parameters = {"review_id": review_id, "user_id": user_id}
+    row = (await session.exec(ACCESS_QUERY, params=parameters)).first()
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND, REVIEW_NOT_FOUND_DETAIL)
     review, current_round, member = row

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,24 +23,35 @@ from riskdeck.rounds.models import Round
 from riskdeck.rounds.progress import build_round_summary
 from riskdeck.settings import Settings
 
+HAS_SUBMISSION = exists().where(
+    col(Submission.round_id) == Round.id, col(Submission.user_id) == bindparam("user_id")
+)
+OPEN_ACTION_COUNT = (
+    select(func.count())
+    .where(Action.assignee_id == ReviewMember.id, ~col(Action.is_completed))
+    .scalar_subquery()
+)
+SUMMARIES_QUERY = (
+    select_columns(Review, Round, ReviewMember.role, HAS_SUBMISSION, OPEN_ACTION_COUNT)
+    .join_from(ReviewMember, Review)
+    .join(Round, IS_CURRENT_ROUND)
+    .where(ReviewMember.user_id == bindparam("user_id"))
+    .order_by(col(Review.status) == ReviewStatus.ARCHIVED, col(Review.created_at).desc())
+)
+ROUNDS_QUERY = (
+    select(Round, HAS_SUBMISSION)
+    .where(Round.review_id == bindparam("review_id"))
+    .order_by(col(Round.number))
+)
+RETIRED_RISK_IDS_QUERY = (
+    select(RiskItem.id)
+    .where(RiskItem.review_id == bindparam("review_id"), RiskItem.is_retired)
+    .order_by(col(RiskItem.position))
+)
+
 
 async def list_review_summaries(session: AsyncSession, user_id: UUID) -> list[ReviewSummary]:
-    has_submission = exists().where(
-        col(Submission.round_id) == Round.id, col(Submission.user_id) == user_id
-    )
-    open_action_count = (
-        select(func.count())
-        .where(Action.assignee_id == ReviewMember.id, ~col(Action.is_completed))
-        .scalar_subquery()
-    )
-    query = (
-        select_columns(Review, Round, ReviewMember.role, has_submission, open_action_count)
-        .join_from(ReviewMember, Review)
-        .join(Round, IS_CURRENT_ROUND)
-        .where(ReviewMember.user_id == user_id)
-        .order_by(col(Review.status) == ReviewStatus.ARCHIVED, col(Review.created_at).desc())
-    )
-    rows = await session.exec(query)
+    rows = await session.exec(SUMMARIES_QUERY, params={"user_id": user_id})
     return [
         ReviewSummary(
             **dict(build_review_fields(review, current_round, role)),
@@ -54,18 +66,16 @@ async def list_review_summaries(session: AsyncSession, user_id: UUID) -> list[Re
 async def get_review_detail(
     session: AsyncSession, review: Review, user_id: UUID, settings: Settings
 ) -> ReviewDetail:
-    rounds_query = select(Round).where(Round.review_id == review.id).order_by(col(Round.number))
-    rounds = (await session.exec(rounds_query)).all()
-    members = await list_members(session, review, rounds[-1].id, user_id)
+    parameters = {"review_id": review.id, "user_id": user_id}
+    round_rows = (await session.exec(ROUNDS_QUERY, params=parameters)).all()
+    rounds = [review_round for review_round, _ in round_rows]
+    submitted_ids = [earlier.id for earlier, is_submitted in round_rows[:-1] if is_submitted]
+    members = await list_members(session, rounds[-1], user_id)
     viewer = next((member for member in members if member.is_current_user), None)
     if viewer is None:
         # The user was removed after the request's access check.
         raise ApiError(ErrorCode.NOT_FOUND, REVIEW_NOT_FOUND_DETAIL)
-    retired_risk_ids = await session.exec(
-        select(RiskItem.id)
-        .where(RiskItem.review_id == review.id, RiskItem.is_retired)
-        .order_by(col(RiskItem.position))
-    )
+    retired_risk_ids = await session.exec(RETIRED_RISK_IDS_QUERY, params=parameters)
     return ReviewDetail(
         **dict(build_review_fields(review, rounds[-1], viewer.role)),
         description=review.description,
@@ -73,6 +83,7 @@ async def get_review_detail(
         join_code=review.join_code,
         join_url=build_join_url(settings, review.join_code) if review.join_code else None,
         rounds=[build_round_summary(review_round) for review_round in rounds],
+        last_submitted_round_id=submitted_ids[-1] if submitted_ids else None,
         members=members,
         retired_risk_ids=list(retired_risk_ids),
     )

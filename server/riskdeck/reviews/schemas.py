@@ -58,5 +58,8 @@ class ReviewDetail(ReviewFields):
     join_code: str | None = Field(description="Null once the review is archived.")
     join_url: str | None = Field(description="Null once the review is archived.")
     rounds: list[RoundSummary] = Field(description="In ascending order of number.")
+    last_submitted_round_id: UUID | None = Field(
+        description="The latest round before the current one in which the caller submitted."
+    )
     members: list[Member] = Field(description="With their status in the current round.")
     retired_risk_ids: list[UUID]

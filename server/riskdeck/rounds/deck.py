@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, insert, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -8,15 +9,17 @@ from riskdeck.libraries.models import RiskItem
 from riskdeck.libraries.schemas import Risk
 from riskdeck.rounds.models import Round, RoundRisk
 
+DECK_QUERY = (
+    select(RiskItem.id, RiskItem.title, RiskItem.description, RiskItem.category)
+    .join(RoundRisk)
+    .where(RoundRisk.round_id == bindparam("round_id"))
+    .order_by(col(RiskItem.position))
+)
+
 
 async def list_deck(session: AsyncSession, round_id: UUID) -> list[Risk]:
     """Return a round's risks in library order, added risks last."""
-    rows = await session.exec(
-        select(RiskItem.id, RiskItem.title, RiskItem.description, RiskItem.category)
-        .join(RoundRisk)
-        .where(RoundRisk.round_id == round_id)
-        .order_by(col(RiskItem.position))
-    )
+    rows = await session.exec(DECK_QUERY, params={"round_id": round_id})
     return [Risk.model_validate(row) for row in rows]
 
 

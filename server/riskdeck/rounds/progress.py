@@ -1,10 +1,10 @@
 """Maintains a round's "n of m submitted", and publishes its results when they are due."""
 
 from sqlalchemy import bindparam
-from sqlmodel import and_, col, exists, func, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from riskdeck.members.enums import MemberRole
+from riskdeck.members.conditions import HAS_SUBMITTED, IS_FACILITATOR
 from riskdeck.members.models import ReviewMember
 from riskdeck.responses.models import Submission
 from riskdeck.results.publication import (
@@ -13,26 +13,22 @@ from riskdeck.results.publication import (
     should_publish_results,
 )
 from riskdeck.results.service import publish_results
-from riskdeck.reviews.models import Review
 from riskdeck.rounds.models import Round
 from riskdeck.rounds.schemas import RoundSummary
 
-IS_IN_ROUND = col(Submission.round_id) == bindparam("round_id")
 PENDING_MEMBER_COUNT = (
     select(func.count())
-    .join_from(ReviewMember, Review)
     .where(
-        Review.id == bindparam("review_id"),
+        ReviewMember.review_id == bindparam("review_id"),
         col(ReviewMember.user_id).is_not(None),
-        ~and_(ReviewMember.role == MemberRole.OWNER, Review.is_owner_facilitating),
-        ~exists().where(IS_IN_ROUND, col(Submission.user_id) == ReviewMember.user_id),
+        ~IS_FACILITATOR,
+        ~HAS_SUBMITTED,
     )
     .scalar_subquery()
 )
-# Built once, because it runs on every submission while the round is locked.
 COUNTS_QUERY = select(
     func.count(), func.count().filter(~col(Submission.is_published)), PENDING_MEMBER_COUNT
-).where(IS_IN_ROUND)
+).where(Submission.round_id == bindparam("round_id"))
 
 
 async def refresh_progress(session: AsyncSession, review_round: Round) -> None:

@@ -75,6 +75,23 @@ async def test_summary_counts_callers_open_actions(team):
     assert counts == [0, 2, 0]
 
 
+async def test_last_submitted_round_skips_rounds_that_caller_missed(team):
+    await team.submit_answers(team.owner, (1, 1))
+    second_round = await team.advance_round()
+    await team.submit_answers(team.owner, (2, 2))
+    await team.advance_round()
+    await team.submit_answers(team.participant, (3, 3))
+    await team.advance_round()
+
+    assert (await team.get_review())["lastSubmittedRoundId"] == second_round["id"]
+
+
+async def test_last_submitted_round_excludes_current_round(team):
+    await team.submit_answers(team.owner, (1, 1))
+
+    assert (await team.get_review())["lastSubmittedRoundId"] is None
+
+
 async def test_list_query_count_is_independent_of_review_count(team, create_team, session):
     expected_count = await count_queries(session, team.owner, "/reviews")
     await create_team(owner=team.owner)
