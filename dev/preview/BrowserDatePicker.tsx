@@ -25,7 +25,10 @@ export function BrowserDatePicker({
       <Button
         label="Set date"
         variant="text"
-        onPress={() => (value ? onSelect(parseISO(value)) : onDismiss())}
+        onPress={() => {
+          if (value) onSelect(parseISO(value));
+          onDismiss();
+        }}
       />
     </div>
   );

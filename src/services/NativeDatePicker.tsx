@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { colors } from '../theme';
@@ -11,6 +11,16 @@ export function NativeDatePicker({
   onSelect,
   onDismiss,
 }: DatePickerProps): ReactElement {
+  // Android resets its open dialog to `initialDate` whenever this handler changes identity.
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => {
+      onSelect(date);
+      // iOS also reports each turn of the month wheel, so its calendar has to stay open.
+      if (Platform.OS === 'android') onDismiss();
+    },
+    [onSelect, onDismiss],
+  );
+
   return (
     <DateTimePicker
       value={initialDate}
@@ -18,7 +28,7 @@ export function NativeDatePicker({
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       themeVariant="dark"
       accentColor={colors.primary}
-      onValueChange={(_event, date) => onSelect(date)}
+      onValueChange={handleValueChange}
       onDismiss={onDismiss}
     />
   );

@@ -33,13 +33,12 @@ export function DueDateField({ dueDate, error, onChange }: DueDateFieldProps): R
   const label = dueDate ? formatCalendarDate(dueDate) : 'No due date';
 
   const closePicker = useCallback(() => setInitialDate(null), []);
-  const selectDate = useCallback(
-    (date: Date | null) => {
-      closePicker();
-      onChange(date && toCalendarDate(date));
-    },
-    [closePicker, onChange],
-  );
+  const selectDate = useCallback((date: Date) => onChange(toCalendarDate(date)), [onChange]);
+
+  function replaceDueDate(calendarDate: string | null): void {
+    closePicker();
+    onChange(calendarDate);
+  }
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -63,7 +62,7 @@ export function DueDateField({ dueDate, error, onChange }: DueDateFieldProps): R
                 label="Clear due date"
                 size={20}
                 color="secondaryText"
-                onPress={() => selectDate(null)}
+                onPress={() => replaceDueDate(null)}
               />
             )
           }
@@ -74,14 +73,14 @@ export function DueDateField({ dueDate, error, onChange }: DueDateFieldProps): R
       )}
       <ChipRow>
         {SHORTCUTS.map((shortcut) => {
-          const date = add(new Date(), shortcut.duration);
-          const isSelected = toCalendarDate(date) === dueDate;
+          const calendarDate = toCalendarDate(add(new Date(), shortcut.duration));
+          const isSelected = calendarDate === dueDate;
           return (
             <Chip
               key={shortcut.label}
               label={shortcut.label}
               isSelected={isSelected}
-              onPress={() => selectDate(isSelected ? null : date)}
+              onPress={() => replaceDueDate(isSelected ? null : calendarDate)}
             />
           );
         })}

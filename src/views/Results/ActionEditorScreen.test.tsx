@@ -185,6 +185,14 @@ describe('due date', () => {
     expect(api.getBodies(UPDATE_ROUTE)).toEqual([{ dueDate: '2040-04-30' }]);
   });
 
+  test('the picker stays open until it is dismissed', async () => {
+    const { getPickerProps } = await openDatePicker();
+
+    await act(async () => getPickerProps().onSelect(new Date(2040, 3, 1)));
+
+    expect(screen.getByRole('button', { name: 'Due date, 1 Apr 2040' })).toBeExpanded();
+  });
+
   test('the picker keeps its props when the form renders again', async () => {
     const { getPickerProps } = await openDatePicker();
     const initialProps = getPickerProps();
