@@ -16,7 +16,7 @@ function useActionHooks() {
     assignedCount: useReviews().data?.[0]?.assignedActionCount,
     createAction: useCreateAction('review-1').mutate,
     setCompleted: useSetActionCompleted('review-1').mutate,
-    deleteAction: useDeleteAction('review-1').mutate,
+    deleteAction: useDeleteAction('review-1', 'dated').mutate,
   };
 }
 
@@ -50,6 +50,6 @@ test('a completed action moves below the open ones', async () => {
 test('a deleted action goes from the list', async () => {
   const { api, result, runAction } = await renderActions();
   api.onDelete('/actions/dated').reply(204);
-  await runAction(({ deleteAction }) => deleteAction({ actionId: 'dated' }));
+  await runAction(({ deleteAction }) => deleteAction());
   expect(result.current.actionIds).toEqual(['undated']);
 });

@@ -45,10 +45,10 @@ export function useSetActionCompleted(
   });
 }
 
-export function useDeleteAction(reviewId: string): Mutation<{ actionId: string }> {
+export function useDeleteAction(reviewId: string, actionId: string): Mutation {
   const { client, queryClient } = useAccount();
   return useMutation({
-    mutationFn: ({ actionId }) => deleteAction(client, actionId),
-    onSuccess: (_output, { actionId }) => removeAction(queryClient, reviewId, actionId),
+    mutationFn: () => deleteAction(client, actionId),
+    onSuccess: () => removeAction(queryClient, reviewId, actionId),
   });
 }

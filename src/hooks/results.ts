@@ -1,11 +1,13 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useAccount } from './dataLayer';
-import { useDeviceServices } from './deviceServices';
 import type { Mutation } from './mutation';
+import { useNotices } from './notices';
+import { useCurrentUser } from './session';
 import { downloadExport, type ExportRequest } from '../api/exports';
 import { emailMatrix, fetchResults, fetchScoreHistory } from '../api/results';
 import type { Results, ScoreHistoryEntry } from '../api/types';
+import type { SharedFile } from '../services/types';
 import { queryKeys } from '../stores/cache/queryKeys';
 
 /** The published figures. `useLiveRound` keeps them current. */
@@ -28,16 +30,18 @@ export function useScoreHistory(
   });
 }
 
+/** Confirms with a notice, also if the user has left the screen meanwhile. */
 export function useEmailMatrix(roundId: string): Mutation {
   const { client } = useAccount();
-  return useMutation({ mutationFn: () => emailMatrix(client, roundId) });
+  const user = useCurrentUser();
+  const { showNotice } = useNotices();
+  return useMutation({
+    mutationFn: () => emailMatrix(client, roundId),
+    onSuccess: () => showNotice(`Matrix sent to ${user?.email}`),
+  });
 }
 
-/** Downloads the image, report or register, and opens the phone's share sheet with it. */
-export function useShareExport(): Mutation<ExportRequest> {
+export function useDownloadExport(): Mutation<ExportRequest, SharedFile> {
   const { client } = useAccount();
-  const { shareFile } = useDeviceServices();
-  return useMutation({
-    mutationFn: async (request) => shareFile(await downloadExport(client, request)),
-  });
+  return useMutation({ mutationFn: (request) => downloadExport(client, request) });
 }

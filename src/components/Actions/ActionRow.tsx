@@ -6,9 +6,8 @@ import { ActionCheckbox } from './ActionCheckbox';
 import { describeAction, getActionStatus } from './actionStatus';
 import type { Action } from '../../api/types';
 import type { RootNavigation } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
-import { Badge } from '../Common/Badge';
 import { Icon } from '../Common/Icon';
 import { Touchable } from '../Common/Touchable';
 
@@ -37,7 +36,9 @@ export function ActionRow({
       </AppText>
       {shouldShowRisk && (
         <View style={styles.risk}>
-          <Badge label={riskTitle} />
+          <AppText variant="caption" color="softText">
+            {riskTitle}
+          </AppText>
         </View>
       )}
     </View>
@@ -78,5 +79,10 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
   },
   details: { flex: 1 },
-  risk: { flexDirection: 'row', paddingTop: spacing.sm },
+  risk: {
+    marginTop: spacing.sm,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 2,
+    borderLeftColor: colors.primary,
+  },
 });

@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 
 import { useDeleteAction } from '../../hooks/actions';
 import { Button } from '../Common/Button';
-import { useConfirmation } from '../Common/ConfirmationProvider';
+import type { Confirmation } from '../Common/ConfirmationDialog';
+import { useConfirmedMutation } from '../Reviews/useConfirmedMutation';
+
+const DELETE_CONFIRMATION: Confirmation = {
+  title: 'Delete this action?',
+  message: 'It is deleted for everyone in the review. This cannot be undone.',
+  confirmLabel: 'Delete',
+  isDestructive: true,
+};
 
 interface DeleteActionButtonProps {
   reviewId: string;
@@ -15,26 +23,19 @@ export function DeleteActionButton({
   actionId,
   onDeleted,
 }: DeleteActionButtonProps): ReactElement {
-  const requestConfirmation = useConfirmation();
-  const deleteAction = useDeleteAction(reviewId);
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this action?',
-      message: 'It is deleted for everyone in the review. This cannot be undone.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteAction.mutate({ actionId }, { onSuccess: onDeleted });
-  }
+  const deletion = useConfirmedMutation(
+    useDeleteAction(reviewId, actionId),
+    DELETE_CONFIRMATION,
+    onDeleted,
+  );
 
   return (
     <Button
       label="Delete action"
       icon="trash-2"
       variant="destructiveText"
-      isLoading={deleteAction.isPending}
-      onPress={confirmDeletion}
+      isLoading={deletion.isPending}
+      onPress={deletion.requestRun}
     />
   );
 }

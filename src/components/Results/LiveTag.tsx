@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Review, Round } from '../../api/types';
 import { useLiveRound, type LiveStatus } from '../../hooks/liveRound';
-import { spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { Badge } from '../Common/Badge';
 
 type TagState = LiveStatus | 'closed' | 'archived';
@@ -38,7 +38,12 @@ export function LiveTag({ review, round }: LiveTagProps): ReactElement {
   const { spokenLabel, ...badgeProps } = TAGS[getTagState(liveStatus, review, round)];
 
   return (
-    <View accessible role="note" aria-label={spokenLabel} style={styles.tag}>
+    <View
+      accessible
+      role="note"
+      aria-label={spokenLabel}
+      style={[styles.tag, !badgeProps.tone && styles.outline]}
+    >
       <Badge {...badgeProps} />
     </View>
   );
@@ -46,4 +51,6 @@ export function LiveTag({ review, round }: LiveTagProps): ReactElement {
 
 const styles = StyleSheet.create({
   tag: { marginRight: spacing.md },
+  // A neutral badge has the header's colour.
+  outline: { borderWidth: 1, borderColor: colors.inputBorder, borderRadius: radii.badge },
 });

@@ -16,41 +16,69 @@ interface NextStepsProps {
   review: Review;
   round: Round;
   assessment: Assessment | undefined;
+  hasTeamScores: boolean;
   onShowOwnRatings: () => void;
 }
 
-function renderStep(icon: IconName, title: string, onPress: () => void): ReactElement {
-  return (
-    <ListRow
-      leading={<Icon name={icon} size={22} color="link" />}
-      title={title}
-      hasChevron
-      onPress={onPress}
-    />
-  );
+interface Step {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
 }
 
-/** What a member can do about an open round that has no team scores yet. */
+/** The user's unfinished assessment in an open round and, until there are scores, ways to get some. */
 export function NextSteps({
   review,
   round,
   assessment,
+  hasTeamScores,
   onShowOwnRatings,
-}: NextStepsProps): ReactElement {
+}: NextStepsProps): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const closeRound = useConfirmedMutation(useCloseRound(round.id), getCloseConfirmation(round));
-  const assessmentStep = useAssessmentStep(assessment);
-  const canClose = review.role === 'owner' && round.submittedCount > 0;
+  const assessmentStep = useAssessmentStep(review, assessment);
+
+  const steps: Step[] = [];
+  if (assessmentStep) {
+    const { icon, label, remainingWork, onPress } = assessmentStep;
+    steps.push({ icon, title: label, subtitle: remainingWork, onPress });
+  } else if (!hasTeamScores && assessment?.responses.size) {
+    steps.push({
+      icon: 'user',
+      title: 'See your own matrix',
+      subtitle: 'Only you can see it',
+      onPress: onShowOwnRatings,
+    });
+  }
+  if (!hasTeamScores) {
+    steps.push({
+      icon: 'user-plus',
+      title: 'Invite colleagues',
+      subtitle: 'Share the join code',
+      onPress: () => navigation.navigate('Invite', { reviewId: review.id }),
+    });
+  }
+  if (!hasTeamScores && review.role === 'owner' && round.submittedCount > 0) {
+    steps.push({
+      icon: 'lock',
+      title: 'Close the round now',
+      subtitle: 'Score the answers so far',
+      onPress: closeRound.requestRun,
+    });
+  }
+  if (steps.length === 0) return null;
 
   return (
     <ListGroup>
-      {assessmentStep
-        ? renderStep(assessmentStep.icon, assessmentStep.label, assessmentStep.onPress)
-        : renderStep('user', 'See your own matrix', onShowOwnRatings)}
-      {renderStep('user-plus', 'Invite colleagues', () =>
-        navigation.navigate('Invite', { reviewId: review.id }),
-      )}
-      {canClose && renderStep('lock', 'Close the round now', closeRound.requestRun)}
+      {steps.map(({ icon, ...rowProps }) => (
+        <ListRow
+          key={rowProps.title}
+          leading={<Icon name={icon} size={22} color="link" />}
+          hasChevron
+          {...rowProps}
+        />
+      ))}
     </ListGroup>
   );
 }

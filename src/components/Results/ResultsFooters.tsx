@@ -4,9 +4,7 @@ import type { ReactElement } from 'react';
 import { useAssessmentStep } from './useAssessmentStep';
 import type { Review } from '../../api/types';
 import type { Assessment } from '../../hooks/assessment';
-import { useNotices } from '../../hooks/notices';
 import { useEmailMatrix } from '../../hooks/results';
-import { useCurrentUser } from '../../hooks/session';
 import type { RootNavigation } from '../../navigation/types';
 import { Button } from '../Common/Button';
 import { ScreenFooter } from '../Common/Screen';
@@ -17,13 +15,7 @@ interface TeamFooterProps {
 }
 
 export function TeamFooter({ roundId, onShare }: TeamFooterProps): ReactElement {
-  const user = useCurrentUser();
   const emailMatrix = useEmailMatrix(roundId);
-  const { showNotice } = useNotices();
-
-  function sendEmail(): void {
-    emailMatrix.mutate(undefined, { onSuccess: () => showNotice(`Matrix sent to ${user?.email}`) });
-  }
 
   return (
     <ScreenFooter>
@@ -32,7 +24,7 @@ export function TeamFooter({ roundId, onShare }: TeamFooterProps): ReactElement 
         icon="mail"
         variant="text"
         isLoading={emailMatrix.isPending}
-        onPress={sendEmail}
+        onPress={emailMatrix.mutate}
       />
       <Button label="Share" icon="share" variant="text" onPress={onShare} />
     </ScreenFooter>
@@ -46,13 +38,17 @@ interface OwnFooterProps {
 
 export function OwnFooter({ review, assessment }: OwnFooterProps): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
-  const assessmentStep = useAssessmentStep(assessment);
+  const assessmentStep = useAssessmentStep(review, assessment);
   if (review.status === 'archived') return null;
 
   return (
     <ScreenFooter>
       {assessmentStep ? (
-        <Button {...assessmentStep} />
+        <Button
+          label={assessmentStep.label}
+          icon={assessmentStep.icon}
+          onPress={assessmentStep.onPress}
+        />
       ) : (
         <Button
           label="Invite colleagues"

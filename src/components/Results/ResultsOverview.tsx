@@ -8,6 +8,7 @@ import { AppText } from '../Common/AppText';
 import { ErrorState } from '../Common/ErrorState';
 import { RoundSelector } from '../Common/RoundSelector';
 import { Skeleton } from '../Common/Skeleton';
+import { formatSubmittedCount } from '../Reviews/reviewLabels';
 import { RiskMatrix } from './Matrix/RiskMatrix';
 import { NextSteps } from './NextSteps';
 import { hasScores } from './publicationText';
@@ -34,7 +35,7 @@ export function ResultsOverview({ view, onSelectRound }: ResultsOverviewProps): 
       <View style={styles.sections}>
         <RoundSelector rounds={review.rounds} selectedRound={round} onSelect={onSelectRound}>
           <AppText variant="secondary" color="secondaryText">
-            · {round.submittedCount} of {round.memberCount} submitted
+            · {formatSubmittedCount(round)}
           </AppText>
         </RoundSelector>
         <QueuedSubmitNotice roundId={round.id} />
@@ -78,11 +79,12 @@ function TabGuidance({ view }: { view: ResultsView }): ReactElement | null {
         results={results}
         onExplain={() => view.openSheet({ type: 'publication' })}
       />
-      {round.status === 'open' && !hasScores(results) && (
+      {round.status === 'open' && (
         <NextSteps
           review={review}
           round={round}
           assessment={assessment}
+          hasTeamScores={hasScores(results)}
           onShowOwnRatings={() => view.setTab('mine')}
         />
       )}

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 
 import { LiveTag } from './LiveTag';
+import { getResultsAnnouncement } from './publicationText';
 import { renderResultsSheet } from './renderResultsSheet';
 import { OwnFooter, TeamFooter } from './ResultsFooters';
 import { ResultsOverview } from './ResultsOverview';
@@ -12,6 +13,7 @@ import { useResultsView } from './useResultsView';
 import type { Review, Round } from '../../api/types';
 import { Screen } from '../Common/Screen';
 import { ScreenHeader } from '../Common/ScreenHeader';
+import { useAnnouncement } from '../Common/useAnnouncement';
 
 interface ReviewResultsProps {
   review: Review;
@@ -23,6 +25,7 @@ interface ReviewResultsProps {
 export function ReviewResults({ review, round, onSelectRound }: ReviewResultsProps): ReactElement {
   const view = useResultsView(review, round);
   const listRef = useRef<FlashListRef<RiskEntry>>(null);
+  useAnnouncement(view.results && getResultsAnnouncement(round, view.results));
 
   function selectTab(tab: ResultsTab): void {
     listRef.current?.scrollToTop({ animated: false });

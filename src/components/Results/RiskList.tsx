@@ -1,10 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RiskEntry, RiskGroup } from './riskEntries';
 import { RiskRow } from './RiskRow';
+import type { RootNavigation } from '../../navigation/types';
 import { spacing } from '../../theme';
+import { LinkButton } from '../Common/LinkButton';
 import { ListGroupItem } from '../Common/ListGroup';
 import { ScreenList } from '../Common/ScreenList';
 import { SectionHeader } from '../Common/SectionHeader';
@@ -62,11 +65,27 @@ export function RiskList({
       keyExtractor={(entry) => entry.riskId}
       renderItem={renderEntry}
       ListHeaderComponent={header}
+      ListFooterComponent={entries.length > 0 ? ScoresHelpLink : null}
       onRefresh={onRefresh}
     />
   );
 }
 
+function ScoresHelpLink(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+
+  return (
+    <View style={styles.footer}>
+      <LinkButton
+        label="How scores work"
+        icon="help-circle"
+        onPress={() => navigation.navigate('ScoresHelp')}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   laterGroupHeader: { paddingTop: spacing.lg },
+  footer: { paddingTop: spacing.sm },
 });

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RiskEntry } from './riskEntries';
 import { RiskTags } from './RiskTags';
-import { describeEntry, describeTags, getRiskTags } from './riskText';
+import { describeEntry, getEntryAccessibleName, getRiskTags } from './riskText';
 import { maxFontScales, sizes, spacing } from '../../theme';
-import { BAND_LABELS } from '../../utils/scales';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
 import { ScoreBadge } from '../Common/ScoreBadge';
@@ -25,15 +24,10 @@ export const RiskRow = memo(function RiskRow({
   const { riskId, title, ranking, teamResult } = entry;
   const description = describeEntry(entry);
   const tags = getRiskTags(teamResult, roundNumber);
-  const spokenRanking =
-    ranking && `rank ${ranking.rank}, score ${ranking.score}, ${BAND_LABELS[ranking.band]}`;
-  const accessibleName = [title, spokenRanking, description, describeTags(tags)]
-    .filter(Boolean)
-    .join(', ');
 
   return (
     <Touchable
-      aria-label={accessibleName}
+      aria-label={getEntryAccessibleName(entry, tags)}
       onPress={() => onPress(riskId)}
       style={[styles.row, !ranking && styles.unranked]}
     >

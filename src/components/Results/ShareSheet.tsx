@@ -4,7 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { SheetHeading } from './SheetHeading';
 import type { ExportFormat } from '../../api/exports';
 import type { Round } from '../../api/types';
-import { useShareExport } from '../../hooks/results';
+import { useDeviceServices } from '../../hooks/deviceServices';
+import { useNotices } from '../../hooks/notices';
+import { useDownloadExport } from '../../hooks/results';
+import type { SharedFile } from '../../services/types';
 import { colors } from '../../theme';
 import { Icon, type IconName } from '../Common/Icon';
 import { ListGroup } from '../Common/ListGroup';
@@ -25,12 +28,20 @@ interface ShareSheetProps {
 }
 
 export function ShareSheet({ reviewTitle, round, onClose }: ShareSheetProps): ReactElement {
-  const shareExport = useShareExport();
-  const pendingFormat = shareExport.isPending ? shareExport.variables.format : undefined;
+  const { shareFile } = useDeviceServices();
+  const { showError } = useNotices();
+  const download = useDownloadExport();
+  const pendingFormat = download.isPending ? download.variables.format : undefined;
 
-  function shareFile(format: ExportFormat): void {
-    // The phone can present only one share sheet at a time.
-    if (!pendingFormat) shareExport.mutate({ reviewTitle, round, format }, { onSuccess: onClose });
+  function shareDownload(file: SharedFile): void {
+    onClose();
+    shareFile(file).catch(showError);
+  }
+
+  function startDownload(format: ExportFormat): void {
+    // `mutate` calls back only for its latest call and only while mounted, so choosing another
+    // format or closing the sheet cancels the share.
+    download.mutate({ reviewTitle, round, format }, { onSuccess: shareDownload });
   }
 
   return (
@@ -54,7 +65,7 @@ export function ShareSheet({ reviewTitle, round, onClose }: ShareSheetProps): Re
             trailing={
               format === pendingFormat && <ActivityIndicator aria-hidden color={colors.link} />
             }
-            onPress={() => shareFile(format)}
+            onPress={() => startDownload(format)}
           />
         ))}
       </ListGroup>

@@ -12,6 +12,13 @@ export function hasScores(results: Results): boolean {
   return results.risks.some(({ score }) => score !== null);
 }
 
+/** Tells a screen-reader user that the figures have changed, as the moving dots tell others. */
+export function getResultsAnnouncement(round: Round, results: Results): string | undefined {
+  const count = results.publishedSubmissionCount;
+  if (count === 0) return undefined;
+  return `Round ${round.number} results, from ${formatCount(count, 'submission')}`;
+}
+
 /** When the figures of an open round change next. */
 export function describeNextUpdate(round: Round, results: Results): string {
   const subject = results.publishedSubmissionCount === 0 ? 'Team results appear' : 'Next update';

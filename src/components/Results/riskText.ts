@@ -1,6 +1,6 @@
 import type { RiskEntry } from './riskEntries';
 import type { RiskResult } from '../../api/types';
-import { formatRating } from '../../utils/scales';
+import { BAND_LABELS, formatRating } from '../../utils/scales';
 import { formatCount } from '../../utils/text';
 import type { IconName } from '../Common/Icon';
 
@@ -54,4 +54,17 @@ export function getRiskTags(result: RiskResult | null, roundNumber: number): Ris
 
 export function describeTags(tags: readonly RiskTag[]): string {
   return tags.map(({ label, spokenLabel = label }) => spokenLabel).join(', ');
+}
+
+/** A row's accessible name. It includes the means, which only the matrix shows. */
+export function getEntryAccessibleName(entry: RiskEntry, tags: readonly RiskTag[]): string {
+  const { title, ranking, teamResult } = entry;
+  const parts = [
+    title,
+    ranking && `rank ${ranking.rank}, score ${ranking.score}, ${BAND_LABELS[ranking.band]}`,
+    describeEntry(entry),
+    ranking && teamResult && `likelihood ${ranking.likelihood}, impact ${ranking.impact}`,
+    describeTags(tags),
+  ];
+  return parts.filter(Boolean).join(', ');
 }

@@ -31,20 +31,25 @@ export function useRoundResults(round: Round, tab: ResultsTab, filters: RiskFilt
   const results = resultsQuery.data;
   const assessment = assessmentQuery.data;
 
+  const isTeamTab = tab === 'team';
+
   const teamEntries = useMemo(() => results && buildTeamEntries(results.risks), [results]);
   const filteredTeamEntries = useMemo(
     () => filterEntries(teamEntries ?? [], filters, deck),
     [teamEntries, filters, deck],
   );
+  // `assessment` changes with every progress event, so the Team tab does not build these.
   const ownEntries = useMemo(
-    () => assessment && buildOwnEntries(assessment.risks, assessment.responses),
-    [assessment],
+    () =>
+      assessment && !isTeamTab
+        ? buildOwnEntries(assessment.risks, assessment.responses)
+        : undefined,
+    [assessment, isTeamTab],
   );
 
-  const tabData =
-    tab === 'team'
-      ? { entries: teamEntries, visibleEntries: filteredTeamEntries, error: resultsQuery.error }
-      : { entries: ownEntries, visibleEntries: ownEntries ?? [], error: assessmentQuery.error };
+  const tabData = isTeamTab
+    ? { entries: teamEntries, visibleEntries: filteredTeamEntries, error: resultsQuery.error }
+    : { entries: ownEntries, visibleEntries: ownEntries ?? [], error: assessmentQuery.error };
 
   return {
     ...tabData,

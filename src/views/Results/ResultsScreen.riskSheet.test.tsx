@@ -4,7 +4,10 @@ import type { Review } from '../../api/types';
 import {
   createAction,
   createOwnResponse,
+  createResults,
   createReview,
+  createRiskResult,
+  createRound,
   createSubmittedResponses,
 } from '../../testing/factories';
 import {
@@ -17,6 +20,7 @@ import { MIXED_RESULTS, pressDot, renderResults } from '../../testing/resultsScr
 
 const HISTORY_PATH = '/reviews/review-1/risks/risk-1/history';
 const OWN_RESPONSES = createSubmittedResponses([createOwnResponse()]);
+const TWO_ROUNDS = [createRound({ status: 'closed' }), createRound({ id: 'round-2', number: 2 })];
 
 async function openRiskSheet(options: Parameters<typeof renderResults>[0] = {}) {
   const view = await renderResults({ results: MIXED_RESULTS, ...options });
@@ -45,6 +49,22 @@ test('the histograms read out their counts', async () => {
   expect(screen.getByLabelText('Impact ratings: 3 chose 4')).toBeOnTheScreen();
 });
 
+test('a mean is named after the cell that the server chose', async () => {
+  const result = createRiskResult({ meanLikelihood: 2.5, cell: { likelihood: 2, impact: 4 } });
+
+  await openRiskSheet({ results: createResults({ risks: [result] }) });
+
+  expect(screen.getByLabelText('Likelihood, average 2.5, Unlikely')).toBeOnTheScreen();
+});
+
+test('low consensus is explained', async () => {
+  await openRiskSheet({
+    results: createResults({ risks: [createRiskResult({ isLowConsensus: true })] }),
+  });
+
+  expect(screen.getByText('Colleagues rated this risk very differently.')).toBeOnTheScreen();
+});
+
 test('a risk opened from Team does not show the user’s own rating', async () => {
   await openRiskSheet({ ownResponses: OWN_RESPONSES });
 
@@ -67,13 +87,17 @@ test('the chart reads out the score of each round', async () => {
     { roundId: 'round-2', roundNumber: 2, score: null, band: null },
   ];
 
-  await openRiskSheet({ configureApi: (api) => api.onGet(HISTORY_PATH).reply(200, history) });
+  await openRiskSheet({
+    review: createReview({ rounds: TWO_ROUNDS }),
+    configureApi: (api) => api.onGet(HISTORY_PATH).reply(200, history),
+  });
 
   expect(await screen.findByLabelText('Round 1: 12.8, Round 2: no score')).toBeOnTheScreen();
 });
 
 test('a chart that failed to load can be retried', async () => {
   const { api } = await openRiskSheet({
+    review: createReview({ rounds: TWO_ROUNDS }),
     configureApi: (api) => api.failNextRequest(`GET ${HISTORY_PATH}`, 500),
   });
 
@@ -121,4 +145,14 @@ testOnAndroid('Back closes the sheet before the screen', async () => {
   await pressAndroidBack();
 
   expect(screen.getByRole('tab', { name: 'Team' })).toBeOnTheScreen();
+});
+
+testOnAndroid('Back on a screen that the sheet opened returns to the sheet', async () => {
+  await openRiskSheet();
+  await pressButton('Add action');
+
+  await pressAndroidBack();
+
+  expect(screen.queryByText('New action')).toBeNull();
+  expect(screen.getByRole('heading', { name: 'Budget overrun' })).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ describe('Team', () => {
     await renderResults({ results: MIXED_RESULTS });
 
     expect(getButtonNames(/^Key person leaves/)).toEqual([
-      'Key person leaves, rank 2, score 9, Medium, 67% relevant · 2 raters · spread\u00a06, Low consensus',
+      'Key person leaves, rank 2, score 9, Medium, 67% relevant · 2 raters · spread\u00a06, likelihood 3, impact 3, Low consensus',
     ]);
   });
 
@@ -153,17 +153,28 @@ describe('before the first team score', () => {
   test('"Start swiping" leads to the deck', async () => {
     await renderResults();
 
-    await pressButton('Start swiping');
+    await pressButton(/Start swiping/);
 
     expect(await screen.findByTestId('top-card')).toBeOnTheScreen();
   });
 
   test('a member who has submitted is led to their own matrix', async () => {
-    await renderResults({ review: createReview({ currentRound }), ownResponses: OWN_RESPONSES });
+    await renderResults({
+      review: createReview({ currentRound }),
+      deck: createDeck(1),
+      ownResponses: OWN_RESPONSES,
+    });
 
     await pressButton('See your own matrix');
 
     expect(screen.getByRole('tab', { name: 'Mine' })).toBeSelected();
+  });
+
+  test('a facilitator is not asked to swipe', async () => {
+    await renderResults({ review: createReview({ isOwnerFacilitating: true }) });
+
+    expect(screen.getByText('Invite colleagues')).toBeOnTheScreen();
+    expect(screen.queryByText(/Start swiping|See your own matrix/)).toBeNull();
   });
 
   test('a participant is not offered closing the round', async () => {
@@ -171,5 +182,33 @@ describe('before the first team score', () => {
 
     expect(screen.getByRole('button', { name: 'Invite colleagues' })).toBeOnTheScreen();
     expect(screen.queryByText('Close the round now')).toBeNull();
+  });
+});
+
+describe('with team scores', () => {
+  test('a member who has not submitted is told what is left', async () => {
+    await renderResults({ results: MIXED_RESULTS });
+
+    expect(screen.getByText('3 cards to go')).toBeOnTheScreen();
+  });
+
+  test('a member who has submitted is told of a risk that was added since', async () => {
+    await renderResults({
+      results: MIXED_RESULTS,
+      deck: createDeck(2),
+      ownResponses: OWN_RESPONSES,
+    });
+
+    expect(screen.getByText('1 new card')).toBeOnTheScreen();
+  });
+
+  test('a member who has finished sees no next step', async () => {
+    await renderResults({
+      results: createResults(),
+      deck: createDeck(1),
+      ownResponses: OWN_RESPONSES,
+    });
+
+    expect(screen.queryByText(/Start swiping|See your own matrix|Invite colleagues/)).toBeNull();
   });
 });

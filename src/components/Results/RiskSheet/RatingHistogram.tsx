@@ -11,18 +11,28 @@ const MAX_BAR_HEIGHT = 60;
 interface RatingHistogramProps {
   name: string;
   mean: number;
+  /** The scale's word for the risk's matrix cell, such as "Likely". */
+  levelLabel: string | undefined;
   /** How many people chose each rating from 1 to 5. Undefined when the server withholds it. */
   counts: readonly number[] | undefined;
 }
 
-export function RatingHistogram({ name, mean, counts }: RatingHistogramProps): ReactElement {
+export function RatingHistogram({
+  name,
+  mean,
+  levelLabel,
+  counts,
+}: RatingHistogramProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <View accessible role="heading" aria-label={`${name}, average ${mean}`} style={styles.header}>
-        <AppText variant="secondary" color="secondaryText">
-          {name}
-        </AppText>
-        <AppText variant="bodyStrong">{mean.toFixed(2)}</AppText>
+      <View accessible role="heading" aria-label={`${name}, average ${mean}, ${levelLabel}`}>
+        <View style={styles.header}>
+          <AppText variant="secondary" color="secondaryText">
+            {name}
+          </AppText>
+          <AppText variant="bodyStrong">{mean.toFixed(2)}</AppText>
+        </View>
+        <AppText variant="secondaryStrong">{levelLabel}</AppText>
       </View>
       {counts && <HistogramBars name={name} counts={counts} />}
     </Card>

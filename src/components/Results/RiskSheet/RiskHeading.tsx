@@ -47,6 +47,6 @@ export function RiskHeading({
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   title: { flex: 1, fontSize: 20, lineHeight: 26 },
 });

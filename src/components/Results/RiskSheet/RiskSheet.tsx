@@ -31,9 +31,8 @@ export function RiskSheet({
 }: RiskSheetProps): ReactElement {
   const { riskId, title } = entry;
   const isOwnEntry = entry.teamResult === null;
-  const isRecurring = review.cadence !== 'none';
   const isRetired = review.retiredRiskIds.includes(riskId);
-  const hasHistory = review.rounds.length > 1 || (isRecurring && Boolean(teamResult?.score));
+  const hasHistory = review.rounds.length > 1;
 
   return (
     <Sheet label={title} onClose={onClose}>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RiskResult } from '../../../api/types';
-import { spacing } from '../../../theme';
+import { maxFontScales, spacing } from '../../../theme';
+import { IMPACT_LEVELS, LIKELIHOOD_LEVELS } from '../../../utils/scales';
 import { Callout } from '../../Common/Callout';
 import { ListGroup } from '../../Common/ListGroup';
 import { ListRow } from '../../Common/ListRow';
@@ -32,8 +33,9 @@ interface TeamRatingsProps {
 
 /** The team's means and histograms, or the reason why they are withheld. */
 export function TeamRatings({ result, isRoundOpen }: TeamRatingsProps): ReactElement {
-  const { meanLikelihood, meanImpact, distribution } = result;
-  if (meanLikelihood === null || meanImpact === null) {
+  const { fontScale } = useWindowDimensions();
+  const { meanLikelihood, meanImpact, cell, distribution } = result;
+  if (meanLikelihood === null || meanImpact === null || cell === null) {
     return (
       <Callout
         icon="users"
@@ -45,14 +47,28 @@ export function TeamRatings({ result, isRoundOpen }: TeamRatingsProps): ReactEle
 
   return (
     <>
-      <View style={styles.histograms}>
+      <View style={[styles.histograms, fontScale <= maxFontScales.compact && styles.sideBySide]}>
         <RatingHistogram
           name="Likelihood"
           mean={meanLikelihood}
+          levelLabel={LIKELIHOOD_LEVELS[cell.likelihood - 1]?.label}
           counts={distribution?.likelihood}
         />
-        <RatingHistogram name="Impact" mean={meanImpact} counts={distribution?.impact} />
+        <RatingHistogram
+          name="Impact"
+          mean={meanImpact}
+          levelLabel={IMPACT_LEVELS[cell.impact - 1]?.label}
+          counts={distribution?.impact}
+        />
       </View>
+      {result.isLowConsensus && (
+        <Callout
+          icon="message-circle"
+          iconColor="attention"
+          title="Worth discussing"
+          message="Colleagues rated this risk very differently."
+        />
+      )}
       {!distribution && (
         <Callout
           icon="eye-off"
@@ -65,5 +81,6 @@ export function TeamRatings({ result, isRoundOpen }: TeamRatingsProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  histograms: { flexDirection: 'row', gap: spacing.md },
+  histograms: { gap: spacing.md },
+  sideBySide: { flexDirection: 'row' },
 });
