@@ -7,6 +7,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
 import { colors, radii, spacing } from '../../theme';
 
@@ -23,6 +24,7 @@ interface SheetProps extends PropsWithChildren {
 /** A bottom sheet that is open while mounted. Pass it to `Screen` as `sheet`. */
 export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useAnnouncement(label);
   useBackHandler(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
