@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-qr-code';
+import { QRCode } from 'react-qr-code';
 
 import { colors, radii } from '../../theme';
 import { AppText } from '../Common/AppText';

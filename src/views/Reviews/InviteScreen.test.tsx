@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import QRCode from 'react-qr-code';
+import { QRCode } from 'react-qr-code';
 
 import { createReview } from '../../testing/factories';
 import { pressAndroidBack, pressButton, testOnAndroid } from '../../testing/interactions';
