@@ -115,10 +115,38 @@ test('a card with long text scrolls, and then swipes', async ({ openApp }) => {
   await openDeck(page);
 
   await dragByTouch(getTopCard(page), { deltaX: -15, deltaY: -160 });
-  await expect(getTopCard(page).getByText(/^Swipe left/)).toBeInViewport();
+  await expect(getTopCard(page).getByRole('heading')).not.toBeInViewport();
   await dragByTouch(getTopCard(page), { deltaX: -150, deltaY: 30 });
 
   await expect(getTopCard(page)).toContainText('Supplier fails');
+});
+
+test('a card shows a cue until its text is scrolled to the end', async ({ openApp }) => {
+  const team = await createTeam({ risks: [LONG_RISK] });
+  const page = await openApp(team.owner);
+  await emulatePhone(page, SMALL_PHONE);
+  await openDeck(page);
+  const scrollCue = getTopCard(page).getByTestId('scroll-cue');
+  await expect(scrollCue).toBeVisible();
+
+  await getTopCard(page).hover();
+  await page.mouse.wheel(0, 1000);
+
+  await expect(scrollCue).toBeHidden();
+});
+
+test('with reduced motion, cards can be swiped, rated and undone', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await restartApp(page);
+  await openDeck(page);
+
+  await answerCards(page, [[4, 5], null]);
+  await tapButton(page, 'Undo');
+
+  await expect(getTopCard(page).getByText('Key person leaves')).toBeInViewport();
+  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': [4, 5] });
 });
 
 test('a colleague’s new risk does not disturb a drag', async ({ openApp }) => {

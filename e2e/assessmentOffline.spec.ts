@@ -113,6 +113,24 @@ test('with the network up and the server down, Submit waits for the server', asy
   expect(await getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': [3, 4] });
 });
 
+test('with two devices, the last write to reach the server wins', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await openDeck(page);
+  await goOffline(page);
+  await answerCards(page, [null]);
+  await team.saveAnswers(team.owner, [
+    [4, 5],
+    [2, 3],
+  ]);
+
+  await goOnline(page);
+
+  await expect
+    .poll(() => getSavedAnswers(team, team.owner))
+    .toEqual({ 'Budget overrun': null, 'Key person leaves': [2, 3] });
+});
+
 test('an unchanged 30-risk round takes four taps from Home, offline', async ({ openApp }) => {
   const team = await createTeam({ builtInKey: 'projects' });
   await team.submitAnswers(team.owner, [[4, 5], null, [2, 3]]);

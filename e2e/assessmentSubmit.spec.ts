@@ -44,6 +44,19 @@ test('a blocked Submit scrolls to the unrated risk', async ({ openApp }) => {
   await expect(unratedRow).toBeInViewport({ ratio: 1 });
 });
 
+test('a Summary of 1,000 ratings mounts only its first rows', async ({ openApp }) => {
+  const risks = Array.from({ length: 1000 }, (_, index) => `Risk ${index + 1}`);
+  const team = await createTeam({ risks });
+  await team.saveAnswers(team.owner, Array<Answer>(1000).fill([3, 4]));
+  const page = await openApp(team.owner);
+
+  await openSummary(page);
+
+  const rows = page.getByText('Possible · Major');
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(50);
+});
+
 test('Submit leads to Results, and Back from there to the review', async ({ openApp }) => {
   const team = await createTeam();
   const page = await openApp(team.owner);

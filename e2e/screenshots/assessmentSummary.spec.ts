@@ -4,6 +4,7 @@ import {
   expect,
   goOffline,
   goOnline,
+  holdRoute,
   test,
   type Answer,
 } from '../support';
@@ -54,6 +55,20 @@ test('nothing swiped in a later round', async ({ openApp }) => {
 
   await tapButton(page, 'Submit');
   await captureScreen(page, 'summary-unswiped-dialog');
+
+  await holdRoute(page, 'POST /rounds/{round_id}/submit');
+  await tapButton(page, 'Submit anyway');
+  await captureScreen(page, 'summary-submitting');
+});
+
+test('a risk added after submitting', async ({ openApp }) => {
+  const team = await createTeam();
+  await team.submitAnswers(team.participant, [[4, 5]]);
+  const page = await openApp(team.participant);
+  await openSummary(page);
+  await team.addRisk(team.owner, 'Office floods');
+  await expect(page.getByRole('button', { name: '1 new card to swipe' })).toBeVisible();
+  await captureScreen(page, 'summary-late-risk');
 });
 
 test('submitted, reopened, closed and archived', async ({ openApp }) => {

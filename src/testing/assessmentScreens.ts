@@ -52,7 +52,8 @@ export async function dragCard(...dragArguments: Parameters<typeof fireDrag>) {
 }
 
 export function getRatingOption(scale: 'Likelihood' | 'Impact', value: number) {
-  return within(screen.getByLabelText(scale)).getByRole('radio', { name: new RegExp(`^${value}`) });
+  const name = new RegExp(`^${value},`);
+  return within(screen.getByLabelText(scale)).getByRole('radio', { name });
 }
 
 export async function chooseRating(likelihood: number, impact: number) {

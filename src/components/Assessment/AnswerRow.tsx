@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { getScore } from './rating';
 import type { Answer } from './summaryItems';
 import type { RiskResponse } from '../../api/types';
+import { getScore } from '../../utils/ratings';
 import { formatRating, getBand } from '../../utils/scales';
 import { AppText } from '../Common/AppText';
 import { ListRow } from '../Common/ListRow';

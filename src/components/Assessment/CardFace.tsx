@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CategoryAppearance } from './categoryAppearance';
@@ -9,70 +9,78 @@ import { Badge } from '../Common/Badge';
 import { Cover } from '../Common/Cover';
 import { Icon } from '../Common/Icon';
 
-interface CardFaceProps {
-  appearance: CategoryAppearance;
+/** About as many characters of title and description as fit below a full-height cover. */
+const MAX_REGULAR_TEXT_LENGTH = 200;
+
+interface CardFaceProps extends CategoryAppearance {
   category?: string;
   title: string;
   description: string;
 }
 
-export function CardFace({
-  appearance,
-  category,
-  title,
-  description,
-}: CardFaceProps): ReactElement {
+/** Memoised, because each swipe renders every mounted card with a new stack index. */
+export const CardFace = memo(function CardFace(props: CardFaceProps): ReactElement {
+  const { icon, gradient, category, title, description } = props;
   const isShortScreen = useIsShortScreen();
+  const isCompact = isShortScreen || title.length + description.length > MAX_REGULAR_TEXT_LENGTH;
+  const hasDescription = description !== '';
   const categoryBadge = category ? <Badge label={category} /> : null;
 
   return (
     <View accessible style={styles.face}>
       <Cover
-        gradient={appearance.gradient}
-        style={isShortScreen ? styles.shortCover : styles.cover}
+        gradient={gradient}
+        style={[
+          isCompact ? styles.compactCover : styles.cover,
+          !hasDescription && styles.tallCover,
+        ]}
       >
-        <Icon name={appearance.icon} size={isShortScreen ? 26 : 46} />
-        {isShortScreen && <View style={styles.coverBadge}>{categoryBadge}</View>}
+        <View style={styles.coverContent}>
+          <Icon name={icon} size={isCompact ? 26 : 46} />
+          {isCompact && <View style={styles.coverBadge}>{categoryBadge}</View>}
+        </View>
       </Cover>
-      <View style={isShortScreen ? styles.shortBody : styles.body}>
-        {!isShortScreen && categoryBadge}
-        <AppText role="heading" variant={isShortScreen ? 'subtitle' : 'title'} style={styles.text}>
+      <View style={isCompact ? styles.compactBody : styles.body}>
+        {!isCompact && categoryBadge}
+        <AppText role="heading" variant={isCompact ? 'subtitle' : 'title'} style={styles.text}>
           {title}
         </AppText>
-        {description !== '' && (
-          <AppText color="softText" style={[styles.text, !isShortScreen && styles.description]}>
+        {hasDescription && (
+          <AppText color="softText" style={[styles.text, !isCompact && styles.description]}>
             {description}
           </AppText>
         )}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: { flexGrow: 1 },
   cover: {
-    height: 150,
     justifyContent: 'flex-end',
+    height: 150,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.lg,
   },
-  shortCover: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 64,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  compactCover: { justifyContent: 'flex-end', padding: spacing.lg },
+  // The cover's pattern ends at this height.
+  tallCover: { flexGrow: 1, maxHeight: 240 },
+  coverContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   coverBadge: { flex: 1, alignItems: 'flex-start' },
   body: {
+    flexGrow: 1,
     alignItems: 'flex-start',
     gap: spacing.md,
     padding: spacing.xl,
     paddingBottom: spacing.lg,
   },
-  shortBody: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  compactBody: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   text: { alignSelf: 'stretch' },
   description: { fontSize: 17, lineHeight: 25 },
 });

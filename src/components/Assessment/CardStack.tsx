@@ -36,7 +36,7 @@ export function CardStack({ assessment, cards, onSwipe, onAddRisk }: CardStackPr
       <View style={styles.stack}>
         {remainingCount < STACK_SIZE && (
           <StackLayer stackIndex={remainingCount} dragProgress={dragProgress}>
-            <DeckEndCard isActive={remainingCount === 0} onAddRisk={onAddRisk} />
+            <DeckEndCard isTopCard={remainingCount === 0} onAddRisk={onAddRisk} />
           </StackLayer>
         )}
         {cards.map((card) => (

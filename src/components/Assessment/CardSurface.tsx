@@ -1,34 +1,53 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
+import { ScrollCue } from './ScrollCue';
+import { HINT_HEIGHT, SwipeHint } from './SwipeHint';
+import { useScrollOverflow } from './useScrollOverflow';
 import { colors, radii } from '../../theme';
 
-export function CardSurface({ children }: PropsWithChildren): ReactElement {
-  return <View style={styles.surface}>{children}</View>;
+interface CardSurfaceProps extends PropsWithChildren {
+  isTopCard: boolean;
+  /** Omitted for a card that cannot be swiped. */
+  gesture?: PanGesture;
+  hasHint?: boolean;
 }
 
-interface CardScrollViewProps extends PropsWithChildren {
-  isActive: boolean;
-}
+/** A card's frame. Its content scrolls only when it overflows. */
+export function CardSurface({
+  isTopCard,
+  gesture,
+  hasHint = false,
+  children,
+}: CardSurfaceProps): ReactElement {
+  const { hasContentBelow, scrollViewProps } = useScrollOverflow();
 
-/** Scrolls a card's content, only when that overflows. */
-export function CardScrollView({ isActive, children }: CardScrollViewProps): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  useEffect(() => {
-    if (isActive) scrollViewRef.current?.flashScrollIndicators();
-  }, [isActive]);
-
-  return (
+  const scrollView = (
     <ScrollView
-      ref={scrollViewRef}
-      tabIndex={isActive ? 0 : -1}
+      tabIndex={isTopCard ? 0 : -1}
       bounces={false}
-      persistentScrollbar
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, hasHint && styles.contentAboveHint]}
+      {...scrollViewProps}
     >
       {children}
     </ScrollView>
+  );
+
+  return (
+    <View style={styles.surface}>
+      {gesture ? (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          {scrollView}
+        </GestureDetector>
+      ) : (
+        scrollView
+      )}
+      <View style={styles.overlay}>
+        {hasContentBelow && <ScrollCue />}
+        {hasHint && <SwipeHint />}
+      </View>
+    </View>
   );
 }
 
@@ -41,4 +60,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
   content: { flexGrow: 1 },
+  contentAboveHint: { paddingBottom: HINT_HEIGHT },
+  // Touches pass through, so a drag can start on the hint too.
+  overlay: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

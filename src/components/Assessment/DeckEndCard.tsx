@@ -2,41 +2,47 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardFace } from './CardFace';
-import { CardScrollView, CardSurface } from './CardSurface';
+import { CardSurface } from './CardSurface';
+import { useIsShortScreen } from './useIsShortScreen';
 import { colors, spacing } from '../../theme';
 import { Button } from '../Common/Button';
 
 export const DECK_END_TITLE = 'What’s missing?';
 
 interface DeckEndCardProps {
-  /** False while other cards cover this one. */
-  isActive: boolean;
+  isTopCard: boolean;
   onAddRisk: () => void;
 }
 
-export function DeckEndCard({ isActive, onAddRisk }: DeckEndCardProps): ReactElement {
+export function DeckEndCard({ isTopCard, onAddRisk }: DeckEndCardProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
+
   return (
-    <CardSurface>
-      <CardScrollView isActive={isActive}>
-        <CardFace
-          appearance={{ icon: 'search', gradient: 'teal' }}
-          title={DECK_END_TITLE}
-          description="That was the last card. If something else worries you, add it for the whole team."
+    <CardSurface isTopCard={isTopCard}>
+      <CardFace
+        icon="search"
+        gradient="teal"
+        title={DECK_END_TITLE}
+        description="That was the last card. If something else worries you, add it for the whole team."
+      />
+      {isTopCard && (
+        <Button
+          label="Add a risk of your own"
+          icon="plus-circle"
+          variant="outline"
+          onPress={onAddRisk}
+          style={[styles.button, isShortScreen && styles.shortButton]}
         />
-        {isActive && (
-          <Button
-            label="Add a risk of your own"
-            icon="plus-circle"
-            variant="outline"
-            onPress={onAddRisk}
-            style={styles.button}
-          />
-        )}
-      </CardScrollView>
+      )}
     </CardSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { margin: spacing.lg, marginTop: 0, backgroundColor: colors.screen },
+  button: {
+    marginHorizontal: spacing.xl,
+    marginBottom: spacing.xl,
+    backgroundColor: colors.screen,
+  },
+  shortButton: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
 });

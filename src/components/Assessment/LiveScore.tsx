@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { colors, maxFontScales, radii } from '../../theme';
 import { BAND_LABELS, getBand } from '../../utils/scales';
 import { AppText } from '../Common/AppText';
 import { ScoreBadge } from '../Common/ScoreBadge';
 import { useAnnouncement } from '../Common/useAnnouncement';
-
-const ZOOM_DURATION_MS = 140;
 
 /** The score of the rating being made, or an outline of the same size while it is incomplete. */
 export function LiveScore({ score }: { score: number | undefined }): ReactElement {
@@ -28,9 +25,9 @@ export function LiveScore({ score }: { score: number | undefined }): ReactElemen
     );
   }
   return (
-    <Animated.View accessible entering={ZoomIn.duration(ZOOM_DURATION_MS)}>
+    <View accessible>
       <ScoreBadge score={score} band={getBand(score)} />
-    </Animated.View>
+    </View>
   );
 }
 

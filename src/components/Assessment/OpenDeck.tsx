@@ -55,7 +55,7 @@ export function OpenDeck({ assessment, isSheetOpen, onMarkRelevant }: OpenDeckPr
           <Button
             label="Start from my last answers"
             icon="copy"
-            variant="outline"
+            variant={isShortScreen ? 'text' : 'outline'}
             onPress={copyPreviousResponses}
             style={styles.copyButton}
           />

@@ -34,6 +34,8 @@ export function RatingScale({
   const isHorizontal = width / fontScale >= MIN_HORIZONTAL_WIDTH;
   const hasInlineDefinitions = definitionPlaceholder === undefined;
   const selectedLevel = levels.find((level) => level.value === value);
+  // Two lines are reserved, so that a longer definition does not move the controls.
+  const definitionHeight = typography.secondary.lineHeight * fontScale * 2;
 
   return (
     <View style={styles.scale}>
@@ -85,7 +87,11 @@ export function RatingScale({
         })}
       </View>
       {!hasInlineDefinitions && (
-        <AppText variant="secondary" color="secondaryText" style={styles.definition}>
+        <AppText
+          variant="secondary"
+          color="secondaryText"
+          style={[styles.definition, { minHeight: definitionHeight }]}
+        >
           {selectedLevel?.definition ?? definitionPlaceholder}
         </AppText>
       )}
@@ -108,6 +114,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.primary },
   levelLabel: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   levelText: { letterSpacing: -0.3 },
-  // Two lines are reserved, so that a longer definition does not move the controls.
-  definition: { minHeight: typography.secondary.lineHeight * 2, marginBottom: -spacing.sm },
+  definition: { marginBottom: -spacing.sm },
 });

@@ -2,15 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LiveScore } from './LiveScore';
-import { getScore, isUnrated } from './rating';
 import { RatingScale } from './RatingScale';
 import type { ResponseInput, Risk, RiskResponse } from '../../api/types';
 import { spacing } from '../../theme';
+import { getScore, isUnrated } from '../../utils/ratings';
 import { IMPACT_LEVELS, LIKELIHOOD_LEVELS } from '../../utils/scales';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
 import { ButtonRow } from '../Common/ButtonRow';
 import { Sheet } from '../Common/Sheet';
+
+/** More would push the scales off a small screen. */
+const MAX_DESCRIPTION_LINE_COUNT = 4;
 
 interface RatingSheetProps {
   risk: Risk;
@@ -52,7 +55,11 @@ export function RatingSheet({
           <LiveScore score={score} />
         </View>
         {savedResponse && risk.description !== '' && (
-          <AppText variant="secondary" color="secondaryText">
+          <AppText
+            variant="secondary"
+            color="secondaryText"
+            numberOfLines={MAX_DESCRIPTION_LINE_COUNT}
+          >
             {risk.description}
           </AppText>
         )}

@@ -8,6 +8,7 @@ import { useIsOffline } from '../../hooks/connectivity';
 import { sizes, spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
 import { Button } from '../Common/Button';
+import { ButtonRow } from '../Common/ButtonRow';
 import { ErrorText } from '../Common/ErrorText';
 import { Icon } from '../Common/Icon';
 import { ScreenFooter } from '../Common/Screen';
@@ -21,11 +22,11 @@ interface SubmitFooterProps {
   onBlocked: () => void;
 }
 
-/** Summary's next step: Submit, the wait for a connection, or Results. */
+/** Summary's next step: the remaining cards, Submit, the wait for a connection, or Results. */
 export function SubmitFooter({ assessment, onBlocked }: SubmitFooterProps): ReactElement {
-  const { round, submissionStatus, isLocked } = assessment;
+  const { round, remainingRisks, submissionStatus, isLocked } = assessment;
   const { isBlocked, submitAnswers } = useSubmission(assessment, onBlocked);
-  const { openResults, openHome } = useAssessmentNavigation(round.reviewId, round.id);
+  const { openDeck, openResults, openHome } = useAssessmentNavigation(round.reviewId, round.id);
   const isQueued = submissionStatus === 'queued';
   const isWaitingForConnection = useIsOffline() && isQueued;
   useAnnouncement(isWaitingForConnection ? OFFLINE_MESSAGE : undefined);
@@ -50,16 +51,21 @@ export function SubmitFooter({ assessment, onBlocked }: SubmitFooterProps): Reac
       </ScreenFooter>
     );
   }
+  const hasCardsToSwipe = remainingRisks.length > 0 && !isQueued;
   return (
     <ScreenFooter>
       <View style={styles.submit}>
         <ErrorText message={isBlocked ? 'Rate every relevant risk first.' : undefined} />
-        <Button
-          label={isQueued ? 'Submitting' : 'Submit'}
-          icon="send"
-          isLoading={isQueued}
-          onPress={submitAnswers}
-        />
+        <ButtonRow>
+          <Button
+            label={isQueued ? 'Submitting' : 'Submit'}
+            icon="send"
+            variant={hasCardsToSwipe ? 'outline' : 'primary'}
+            isLoading={isQueued}
+            onPress={submitAnswers}
+          />
+          {hasCardsToSwipe && <Button label="Keep swiping" icon="layers" onPress={openDeck} />}
+        </ButtonRow>
       </View>
     </ScreenFooter>
   );

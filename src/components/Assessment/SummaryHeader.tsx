@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeStatus } from './statusMessages';
+import { describeClosedRound, describeOpenRound } from './statusMessages';
 import { useAssessmentNavigation } from './useAssessmentNavigation';
 import { useAssessmentActions, type Assessment } from '../../hooks/assessment';
+import { useIsOffline } from '../../hooks/connectivity';
 import { useReview } from '../../hooks/reviews';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
@@ -24,8 +25,11 @@ export function SummaryHeader({ assessment }: { assessment: Assessment }): React
   const { data: review } = useReview(round.reviewId);
   const { copyPreviousResponses } = useAssessmentActions(round.reviewId, round.id);
   const { openDeck } = useAssessmentNavigation(round.reviewId, round.id);
-  const status = describeStatus(assessment, review?.status === 'archived');
+  const isOffline = useIsOffline();
   const isOpen = round.status === 'open';
+  const status = isOpen
+    ? describeOpenRound(assessment, isOffline)
+    : describeClosedRound(assessment, review?.status === 'archived');
 
   return (
     <View style={styles.header}>
@@ -55,7 +59,7 @@ export function SummaryHeader({ assessment }: { assessment: Assessment }): React
         <Callout
           icon="copy"
           title="Start from my last answers"
-          message={`Fills in ${formatCount(copyableResponses.length, 'card')} from round ${round.number - 1}`}
+          message={`Fills in ${formatCount(copyableResponses.length, 'card')}`}
           onPress={copyPreviousResponses}
         />
       )}

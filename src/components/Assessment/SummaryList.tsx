@@ -9,7 +9,13 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue, withSequence, withSpring, withTiming } from 'react-native-reanimated';
+import {
+  useReducedMotion,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { AnswerRow } from './AnswerRow';
 import { NotRelevantToggle } from './NotRelevantToggle';
@@ -47,6 +53,7 @@ export function SummaryList({
   ref,
 }: SummaryListProps): ReactElement {
   const listRef = useRef<FlashListRef<SummaryItem>>(null);
+  const isMotionReduced = useReducedMotion();
   const shakeOffset = useSharedValue(0);
   const [isExpanded, setIsExpanded] = useState(false);
   const items = useMemo(() => buildSummaryItems(assessment, isExpanded), [assessment, isExpanded]);
@@ -54,7 +61,11 @@ export function SummaryList({
   useImperativeHandle(ref, () => ({
     revealUnratedRisks() {
       // Unrated risks are the first items.
-      void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
+      void listRef.current?.scrollToIndex({
+        index: 0,
+        viewPosition: 0.5,
+        animated: !isMotionReduced,
+      });
       shakeOffset.set(
         withSequence(withTiming(SHAKE_DISTANCE, SHAKE_TIMING), withSpring(0, SHAKE_SPRING)),
       );
@@ -95,7 +106,6 @@ export function SummaryList({
   return (
     <ScreenList
       ref={listRef}
-      tabIndex={0}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

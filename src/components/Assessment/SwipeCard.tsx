@@ -1,12 +1,11 @@
 import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { CardFace } from './CardFace';
-import { CardScrollView, CardSurface } from './CardSurface';
+import { CardSurface } from './CardSurface';
 import { getCategoryAppearance } from './categoryAppearance';
-import { createHintAnimation, SwipeHint } from './SwipeHint';
+import { createHintAnimation } from './SwipeHint';
 import { SwipeStamp } from './SwipeStamp';
 import { useSwipeGesture, type SwipeGestureOptions } from './useSwipeGesture';
 
@@ -37,21 +36,16 @@ export const SwipeCard = memo(function SwipeCard(props: SwipeCardProps): ReactEl
 
   return (
     <Animated.View testID={isTopCard ? 'top-card' : undefined} style={[styles.card, motionStyle]}>
-      <CardSurface>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <CardScrollView isActive={isTopCard}>
-            <CardFace
-              appearance={getCategoryAppearance(risk.category)}
-              category={risk.category}
-              title={risk.title}
-              description={risk.description}
-            />
-            {hasHint && <SwipeHint />}
-          </CardScrollView>
-        </GestureDetector>
-        <SwipeStamp direction="right" translateX={translateX} deckWidth={deckWidth} />
-        <SwipeStamp direction="left" translateX={translateX} deckWidth={deckWidth} />
+      <CardSurface isTopCard={isTopCard} gesture={gesture} hasHint={hasHint}>
+        <CardFace
+          {...getCategoryAppearance(risk.category)}
+          category={risk.category}
+          title={risk.title}
+          description={risk.description}
+        />
       </CardSurface>
+      <SwipeStamp direction="right" translateX={translateX} deckWidth={deckWidth} />
+      <SwipeStamp direction="left" translateX={translateX} deckWidth={deckWidth} />
     </Animated.View>
   );
 });

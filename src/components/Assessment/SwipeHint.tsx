@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { withDelay, withSequence, withTiming } from 'react-native-reanimated';
 
-import { colors, spacing } from '../../theme';
+import { colors, maxFontScales, spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
 
+export const HINT_HEIGHT = 40;
 const HINT_DELAY_MS = 600;
 const HINT_STEP_DURATION_MS = 300;
 const HINT_DISTANCE = 22;
@@ -27,7 +28,15 @@ export function SwipeHint(): ReactElement {
   return (
     <View aria-hidden style={styles.hint}>
       <Icon name="chevrons-left" size={18} color="link" />
-      <AppText variant="secondary" color="softText" align="center" style={styles.text}>
+      <AppText
+        variant="secondary"
+        color="softText"
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.text}
+      >
         Swipe left for no, right for yes
       </AppText>
       <Icon name="chevrons-right" size={18} color="link" />
@@ -39,9 +48,11 @@ const styles = StyleSheet.create({
   hint: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.md,
+    height: HINT_HEIGHT,
+    paddingHorizontal: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.card,
+    backgroundColor: colors.raisedCard,
   },
   text: { flex: 1 },
 });

@@ -25,7 +25,7 @@ export function SwipeStamp({ direction, translateX, deckWidth }: SwipeStampProps
       opacity: interpolate(progress, [0.2, 0.55], [0, 1], 'clamp'),
       transform: [
         { rotate: `${-sign * TILT_DEGREES}deg` },
-        { scale: interpolate(progress, [0, 1], [1.3, 1]) },
+        { scale: interpolate(progress, [0, 1], [1.2, 1]) },
       ],
     };
   });
@@ -51,7 +51,7 @@ export function SwipeStamp({ direction, translateX, deckWidth }: SwipeStampProps
 const styles = StyleSheet.create({
   stamp: {
     position: 'absolute',
-    top: spacing.lg + spacing.xs,
+    top: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 2,
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   // Each stamp sits on the edge that stays on screen longest.
-  relevant: { left: spacing.xl, backgroundColor: colors.text },
-  notRelevant: { right: spacing.xl, backgroundColor: colors.panel },
+  relevant: { left: spacing.lg, backgroundColor: colors.text },
+  notRelevant: { right: spacing.lg, backgroundColor: colors.panel },
   label: { letterSpacing: 1.5 },
 });

@@ -2,14 +2,12 @@ import type { Assessment, SubmissionStatus } from '../../hooks/assessment';
 import type { ColorName } from '../../theme';
 import type { IconName } from '../Common/Icon';
 
-export interface StatusMessage {
+interface StatusMessage {
   icon: IconName;
   iconColor?: ColorName;
   title: string;
   message: string;
 }
-
-type StatusSource = Pick<Assessment, 'round' | 'submissionStatus' | 'isLocked'>;
 
 const CLOSED_ROUND_OUTCOMES: Record<SubmissionStatus, string> = {
   draft: 'You didn’t submit in this round, so the results don’t include you.',
@@ -44,7 +42,7 @@ const OPEN_ROUND_MESSAGES = {
 } satisfies Record<string, StatusMessage>;
 
 export function describeClosedRound(
-  { submissionStatus }: StatusSource,
+  { submissionStatus }: Assessment,
   isArchived: boolean,
 ): StatusMessage {
   const message = CLOSED_ROUND_OUTCOMES[submissionStatus];
@@ -53,14 +51,19 @@ export function describeClosedRound(
     : { icon: 'lock', title: 'Round closed', message };
 }
 
-/** Returns undefined for a draft in an open round, which needs no explanation. */
-export function describeStatus(
-  source: StatusSource,
-  isArchived: boolean,
+/** Returns undefined for a draft, and for a Submit that is being sent. */
+export function describeOpenRound(
+  { submissionStatus, isLocked }: Assessment,
+  isOffline: boolean,
 ): StatusMessage | undefined {
-  const { round, submissionStatus, isLocked } = source;
-  if (round.status === 'closed') return describeClosedRound(source, isArchived);
-  if (submissionStatus === 'draft') return undefined;
-  if (submissionStatus === 'submitted' && !isLocked) return OPEN_ROUND_MESSAGES.reopened;
-  return OPEN_ROUND_MESSAGES[submissionStatus];
+  switch (submissionStatus) {
+    case 'draft':
+      return undefined;
+    case 'queued':
+      return isOffline ? OPEN_ROUND_MESSAGES.queued : undefined;
+    case 'changed':
+      return OPEN_ROUND_MESSAGES.changed;
+    case 'submitted':
+      return isLocked ? OPEN_ROUND_MESSAGES.submitted : OPEN_ROUND_MESSAGES.reopened;
+  }
 }

@@ -1,6 +1,6 @@
-import { getScore, isUnrated } from './rating';
 import type { Risk, RiskResponse } from '../../api/types';
 import type { Assessment } from '../../hooks/assessment';
+import { getScore, isUnrated } from '../../utils/ratings';
 
 export interface Answer {
   risk: Risk;

@@ -1,4 +1,6 @@
-import { getCommittedDirection } from './swipe';
+import { isWorkletFunction } from 'react-native-worklets';
+
+import { getCommittedDirection, getDirectionSign, getSwipeProgress } from './swipe';
 
 const DECK_WIDTH = 390;
 
@@ -12,3 +14,11 @@ test.each([
 ])('%s', (_name, translationX, velocityX, expectedDirection) => {
   expect(getCommittedDirection(translationX, velocityX, DECK_WIDTH)).toBe(expectedDirection);
 });
+
+// Jest and the browser have one thread, so only a phone would crash on a missing directive.
+test.each([getCommittedDirection, getDirectionSign, getSwipeProgress])(
+  '%p can be called on the UI thread',
+  (swipeFunction) => {
+    expect(isWorkletFunction(swipeFunction)).toBe(true);
+  },
+);

@@ -25,14 +25,15 @@ function createUnswipedConfirmation(cardCount: number): Confirmation {
 
 /** Checks and queues Submit, then opens Results once the server has accepted it. */
 export function useSubmission(assessment: Assessment, onBlocked: () => void): Submission {
-  const { round, unratedRisks, remainingRisks, submissionStatus } = assessment;
+  const { round, unratedRisks, remainingRisks, refusedAnswers, submissionStatus } = assessment;
   const { submitResponses } = useAssessmentActions(round.reviewId, round.id);
   const { openResults } = useAssessmentNavigation(round.reviewId, round.id);
   const requestConfirmation = useConfirmation();
   const [lastOutcome, setLastOutcome] = useState<'blocked' | 'queued'>();
 
-  const shouldOpenResults =
-    useIsFocused() && lastOutcome === 'queued' && submissionStatus === 'submitted';
+  // A refused second Submit also ends as `submitted`, because the first submission remains.
+  const isAccepted = submissionStatus === 'submitted' && refusedAnswers.length === 0;
+  const shouldOpenResults = useIsFocused() && lastOutcome === 'queued' && isAccepted;
   useEffect(() => {
     if (!shouldOpenResults) return;
     playSuccessHaptic();

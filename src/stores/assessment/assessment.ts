@@ -1,4 +1,5 @@
 import type { OwnResponse, OwnResponses, Risk, RiskResponse, Round } from '../../api/types';
+import { isUnrated } from '../../utils/ratings';
 import { isSameResponse, mergeDeck, mergeResponses } from '../queue/merge';
 import {
   getFinalResponses,
@@ -68,8 +69,7 @@ function classifyCards(risks: Risk[], merged: OwnResponses, isOpen: boolean): Ca
   for (const risk of risks) {
     const response = responses.get(risk.id);
     if (!response) remainingRisks.push(risk);
-    else if (response.relevant && !(response.likelihood && response.impact))
-      unratedRisks.push(risk);
+    else if (isUnrated(response)) unratedRisks.push(risk);
   }
   return { risks, responses, remainingRisks, unratedRisks };
 }

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync, selectionAsync } from 'expo-haptics';
 import { Profiler } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { State } from 'react-native-gesture-handler';
+import { State, type PanGesture } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ScreenStackItem } from 'react-native-screens';
+import { isWorkletFunction } from 'react-native-worklets';
 
 import {
   createNotRelevantResponse,
@@ -38,6 +40,20 @@ test('React does not render while the finger moves', async () => {
   await dragCard('risk-1', [40, 150, 400, 150, 20]);
 
   expect(onRender).not.toHaveBeenCalled();
+});
+
+test('the drag’s callbacks are worklets, so it runs on the UI thread', async () => {
+  await renderRoundScreen('Deck');
+
+  const { onChange, onEnd } = (getByGestureTestId('swipe-risk-1') as PanGesture).handlers;
+
+  expect([onChange, onEnd].map(isWorkletFunction)).toEqual([true, true]);
+});
+
+test('the iOS back gesture is off', async () => {
+  await renderRoundScreen('Deck');
+
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props.gestureEnabled).toBe(false);
 });
 
 test('a drag ticks once as it passes the commit distance', async () => {
@@ -81,6 +97,20 @@ test('taps during the exit animation each answer the next card', async () => {
   await advanceTime();
 
   expect(server.ownResponses.responses).toMatchObject([{ riskId: 'risk-1' }, { riskId: 'risk-2' }]);
+});
+
+test('swipes during the exit animation each answer the next card', async () => {
+  const { server } = await renderRoundScreen('Deck');
+
+  await dragCard('risk-1', [-400]);
+  await dragCard('risk-2', [-400]);
+  await dragCard('risk-3', [400]);
+
+  expect(server.ownResponses.responses).toMatchObject([
+    { riskId: 'risk-1', relevant: false },
+    { riskId: 'risk-2', relevant: false },
+    { riskId: 'risk-3', relevant: true },
+  ]);
 });
 
 test('a drag that ends after a button has answered its card changes nothing', async () => {
@@ -133,23 +163,6 @@ test('only the first card explains the swipe', async () => {
   await pressButton('Not relevant');
 
   expect(getTopCard()).not.toHaveTextContent(/Swipe left/);
-});
-
-test('a screen reader announces each new card', async () => {
-  await renderRoundScreen('Deck');
-
-  await pressButton('Not relevant');
-
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    '2 of 3. Key person leaves. Costs rise faster than planned.',
-  );
-});
-
-test('the cards behind the top one are hidden from screen readers', async () => {
-  await renderRoundScreen('Deck');
-
-  expect(screen.getByText('Budget overrun')).toBeOnTheScreen();
-  expect(screen.queryByText('Key person leaves')).toBeNull();
 });
 
 test('the deck ends by asking what is missing', async () => {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Risk } from '../../api/types';
 import { ClosedDeck } from '../../components/Assessment/ClosedDeck';
 import { DeckFooter } from '../../components/Assessment/DeckFooter';
+import { DeckSkeleton } from '../../components/Assessment/DeckSkeleton';
 import { OpenDeck } from '../../components/Assessment/OpenDeck';
 import { RatingSheet } from '../../components/Assessment/RatingSheet';
 import { useAssessmentNavigation } from '../../components/Assessment/useAssessmentNavigation';
@@ -11,12 +12,9 @@ import { HeaderButton } from '../../components/Common/HeaderButton';
 import { QueryContent } from '../../components/Common/QueryContent';
 import { Screen } from '../../components/Common/Screen';
 import { ScreenHeader } from '../../components/Common/ScreenHeader';
-import { Skeleton } from '../../components/Common/Skeleton';
 import { useAssessmentActions } from '../../hooks/assessment';
 import { useReview } from '../../hooks/reviews';
 import type { ScreenProps } from '../../navigation/types';
-
-const SKELETON_CARD_HEIGHTS = [440];
 
 export function DeckScreen({ route }: ScreenProps<'Deck'>): ReactElement {
   const { reviewId, roundId } = route.params;
@@ -25,16 +23,17 @@ export function DeckScreen({ route }: ScreenProps<'Deck'>): ReactElement {
   const { saveResponse } = useAssessmentActions(reviewId, roundId);
   const { openSummary } = useAssessmentNavigation(reviewId, roundId);
   const [riskToRate, setRiskToRate] = useState<Risk>();
+  const openAssessment = query.data?.round.status === 'open' ? query.data : undefined;
 
   return (
     <Screen
       header={
         <ScreenHeader
           title={review?.title}
-          trailing={query.data && <HeaderButton label="Summary" onPress={openSummary} />}
+          trailing={openAssessment && <HeaderButton label="Summary" onPress={openSummary} />}
         />
       }
-      footer={query.data?.round.status === 'open' && <DeckFooter assessment={query.data} />}
+      footer={openAssessment && <DeckFooter assessment={openAssessment} />}
       sheet={
         riskToRate && (
           <RatingSheet
@@ -46,7 +45,7 @@ export function DeckScreen({ route }: ScreenProps<'Deck'>): ReactElement {
         )
       }
     >
-      <QueryContent query={query} skeleton={<Skeleton cardHeights={SKELETON_CARD_HEIGHTS} />}>
+      <QueryContent query={query} skeleton={<DeckSkeleton />}>
         {(assessment) =>
           assessment.round.status === 'open' ? (
             <OpenDeck

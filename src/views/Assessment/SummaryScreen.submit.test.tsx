@@ -57,6 +57,21 @@ test('a refused Submit stays on Summary and gives the reason', async () => {
   expect(screen.getByRole('heading', { name: 'Your ratings' })).toBeOnTheScreen();
 });
 
+test('a refused second Submit does not open Results', async () => {
+  const responses = [createOwnResponse({ isSubmitted: true })];
+  const ownResponses = createOwnResponses({ responses, isSubmitted: true });
+  const { api, server } = await renderRoundScreen('Summary', { deck: createDeck(1), ownResponses });
+  await setNetworkConnected(api, false);
+  await pressButton(/Budget overrun/);
+  await pressButton('Not relevant');
+  await pressButton('Submit');
+  server.round = { ...server.round, status: 'closed' };
+
+  await setNetworkConnected(api, true);
+
+  expect(await screen.findByText('1 answer not counted')).toBeOnTheScreen();
+});
+
 test('one confirmation records every unswiped card as not relevant', async () => {
   const { server } = await renderSummary({ riskCount: 3 });
 
@@ -79,6 +94,14 @@ test('declining the confirmation changes nothing', async () => {
     isSubmitted: false,
     responses: [{ riskId: 'risk-1' }],
   });
+});
+
+test('with cards left, Keep swiping opens the deck on the next one', async () => {
+  await renderSummary({ riskCount: 3 });
+
+  await pressButton('Keep swiping');
+
+  expect(screen.getByTestId('top-card')).toHaveTextContent(/Key person leaves/);
 });
 
 test('offline, Submit waits for a connection', async () => {

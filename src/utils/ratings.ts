@@ -1,4 +1,4 @@
-import type { RiskResponse } from '../../api/types';
+import type { RiskResponse } from '../api/types';
 
 type Rating = Pick<RiskResponse, 'likelihood' | 'impact'>;
 
