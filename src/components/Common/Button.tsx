@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { colors, radii, sizes, spacing, type ColorName } from '../../theme';
+import { colors, maxFontScales, radii, sizes, spacing, type ColorName } from '../../theme';
 
 const LABEL_COLORS = {
   primary: 'onFill',
@@ -21,6 +21,7 @@ interface ButtonProps {
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
+  maxFontScale?: keyof typeof maxFontScales;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +32,7 @@ export function Button({
   icon,
   isLoading = false,
   isDisabled = false,
+  maxFontScale = 'content',
   style,
 }: ButtonProps): ReactElement {
   const labelColor = LABEL_COLORS[variant];
@@ -45,7 +47,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {!isLoading && icon && <Icon name={icon} size={19} color={labelColor} />}
-      <AppText variant="bodyStrong" color={labelColor} align="center" style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontScales[maxFontScale]}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
