@@ -8,3 +8,8 @@ html {
   max-width: 430px;
   margin: 0 auto;
 }
+
+/* Paper places a menu in window coordinates, and the centred #root does not start at their origin. */
+[data-testid='menu-view'] {
+  position: fixed;
+}
