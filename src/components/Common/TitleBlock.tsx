@@ -6,6 +6,8 @@ import { colors, spacing } from '../../theme';
 
 // A longer title at the full size would take up most of a small screen.
 const MAX_FULL_SIZE_LENGTH = 36;
+// At twice the size, a ten-letter word no longer fits on a line.
+const MAX_FONT_SCALE = 1.5;
 
 interface TitleBlockProps extends PropsWithChildren {
   title: string;
@@ -15,7 +17,11 @@ interface TitleBlockProps extends PropsWithChildren {
 export function TitleBlock({ title, children }: TitleBlockProps): ReactElement {
   return (
     <View style={styles.block}>
-      <AppText role="heading" variant={title.length <= MAX_FULL_SIZE_LENGTH ? 'title' : 'subtitle'}>
+      <AppText
+        role="heading"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant={title.length <= MAX_FULL_SIZE_LENGTH ? 'title' : 'subtitle'}
+      >
         {title}
       </AppText>
       {children}
