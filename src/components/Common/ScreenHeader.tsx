@@ -28,17 +28,20 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
           <IconButton icon="chevron-left" label="Back" size={26} onPress={navigation.goBack} />
         )}
       </View>
-      {Boolean(title) && (
-        <AppText
-          role="heading"
-          variant="header"
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScales.compact}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-      )}
+      <View style={styles.center}>
+        {Boolean(title) && (
+          <AppText
+            role="heading"
+            variant="header"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
       <View style={[styles.side, styles.trailing]}>{trailing}</View>
     </HeaderBar>
   );
@@ -51,8 +54,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.xs,
   },
-  // Equal sides keep the title centred. The minimum fits a one-word text button.
-  side: { flexDirection: 'row', flexGrow: 1, flexBasis: 0, minWidth: 92 },
+  // The minimum fits a one-word button and keeps the title centred. Large text widens a side.
+  side: { flexDirection: 'row', minWidth: 88 },
   trailing: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  center: { flex: 1 },
 });

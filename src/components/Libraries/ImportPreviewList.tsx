@@ -8,7 +8,7 @@ import type { ImportedRisk } from '../../api/types';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../Common/AppText';
-import { Chip, ChipRow } from '../Common/Chip';
+import { Chip } from '../Common/Chip';
 import { ListGroupItem } from '../Common/ListGroup';
 import { ScreenList } from '../Common/ScreenList';
 import { TitleBlock } from '../Common/TitleBlock';
@@ -44,7 +44,7 @@ export function ImportPreviewList({
           {sourceName}
         </AppText>
       </TitleBlock>
-      <ChipRow>
+      <View style={styles.settings}>
         {settings.map((setting) => (
           <Chip
             key={setting.label}
@@ -54,7 +54,7 @@ export function ImportPreviewList({
             onPress={() => onOpenSetting(setting)}
           />
         ))}
-      </ChipRow>
+      </View>
       {warnings.length > 0 && <ImportWarnings warnings={warnings} />}
     </View>
   );
@@ -75,4 +75,5 @@ export function ImportPreviewList({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  settings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });
