@@ -13,3 +13,8 @@ html {
 [data-testid='menu-view'] {
   position: fixed;
 }
+
+/* A multi-line input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
