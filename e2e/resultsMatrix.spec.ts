@@ -1,6 +1,6 @@
-import { createTeam, expect, test } from './support';
+import { createTeam, expect, holdRoute, test } from './support';
 import { tapButton } from './support/assessmentScreens';
-import { closeSheet, openResults, openRiskSheet } from './support/resultsScreens';
+import { closeSheet, getResultRow, openResults, openRiskSheet } from './support/resultsScreens';
 import { answerDialog } from './support/reviewScreens';
 import { submitForTeam } from './support/teamRatings';
 
@@ -10,7 +10,7 @@ test('someone alone gets a matrix by closing the round', async ({ openApp }) => 
   const page = await openApp(team.owner);
   await openResults(page);
 
-  await tapButton(page, 'Close the round now');
+  await tapButton(page, /^Close the round now/);
   await answerDialog(page, 'Close round');
 
   await expect(page.getByRole('button', { name: 'Dot 1, Budget overrun, Extreme' })).toBeVisible();
@@ -54,4 +54,24 @@ test('a tap on a dot’s edge opens that dot, although its neighbour’s target 
   await page.getByRole('button', { name: 'Dot 1' }).tap({ position: { x: 11, y: 22 } });
 
   await expect(page.getByRole('dialog', { name: 'Budget overrun' })).toBeVisible();
+});
+
+test('1,000 cached results open without the network, as a few dots and rows', async ({
+  openApp,
+}) => {
+  const risks = Array.from({ length: 1000 }, (_, index) => ({ title: `Risk ${1000 + index}` }));
+  const team = await createTeam({ memberCount: 2, risks });
+  await submitForTeam(team, Array(2).fill(Array(1000).fill([3, 3])));
+  const page = await openApp(team.owner);
+  await openResults(page);
+  await expect(getResultRow(page, 'Risk 1000')).toBeVisible();
+  await tapButton(page, 'Back');
+  await holdRoute(page, 'GET /rounds/{round_id}/results');
+  await holdRoute(page, 'GET /rounds/{round_id}/stream');
+
+  await tapButton(page, 'Results');
+
+  await expect(page.getByRole('button', { name: 'Stack of 1000 risks' })).toBeVisible();
+  await expect(getResultRow(page, 'Risk 1000')).toBeVisible();
+  await expect(getResultRow(page, 'Risk 1050')).toHaveCount(0);
 });

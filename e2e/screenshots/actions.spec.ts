@@ -1,18 +1,20 @@
 import {
   captureScreen,
   createTeam,
+  createUser,
   expect,
   failRoute,
   goOffline,
   holdRoute,
   test,
 } from '../support';
-import { addActions } from './resultsData';
+import { addActions, LONG_RISKS } from './resultsData';
 import { tapButton } from '../support/assessmentScreens';
 import { openActions, openRiskSheet } from '../support/resultsScreens';
+import { answerDialog } from '../support/reviewScreens';
 
 test('actions and their editor', async ({ openApp }) => {
-  const team = await createTeam({ memberCount: 12, builtInKey: 'projects' });
+  const team = await createTeam({ memberCount: 4, builtInKey: 'projects' });
   await addActions(team);
   const page = await openApp(team.owner);
   await openActions(page);
@@ -21,6 +23,10 @@ test('actions and their editor', async ({ openApp }) => {
   await tapButton(page, /^Pair on the billing system/);
   await captureScreen(page, 'actions-editor');
 
+  await tapButton(page, 'Delete action');
+  await captureScreen(page, 'actions-delete');
+  await answerDialog(page, 'Cancel');
+
   await tapButton(page, /^Assignee/);
   await captureScreen(page, 'actions-assignee');
 });
@@ -28,10 +34,6 @@ test('actions and their editor', async ({ openApp }) => {
 test('actions of a participant, offline', async ({ openApp }) => {
   const team = await createTeam({ builtInKey: 'projects' });
   await addActions(team);
-  await team.addAction('A permit or approval is held up', {
-    text: 'Ask the planning office what is missing and confirm it in writing. '.repeat(3),
-    dueDate: '2026-01-31',
-  });
   const page = await openApp(team.participant);
   await openActions(page);
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
@@ -60,4 +62,28 @@ test('actions while loading, failed and empty, then a first one', async ({ openA
   await tapButton(page, 'Add action');
   await tapButton(page, 'Save');
   await captureScreen(page, 'actions-editor-invalid');
+});
+
+test('the longest action, then in an archived review', async ({ openApp }) => {
+  const team = await createTeam({ memberCount: 1, risks: LONG_RISKS });
+  const assignee = await team.addMember(
+    await createUser('Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Torre'),
+  );
+  await team.addAction(LONG_RISKS[0]!.title, {
+    text: 'Ask the planning office what is missing and confirm it in writing. '.repeat(3),
+    assigneeId: await team.getMemberId(assignee),
+    dueDate: '2026-01-31',
+  });
+  const page = await openApp(team.owner);
+  await openActions(page);
+  await tapButton(page, /^Ask the planning office/);
+  await captureScreen(page, 'actions-editor-long-text');
+
+  await tapButton(page, 'Cancel');
+  await team.archiveReview();
+  await expect(page.getByText('its actions cannot be changed')).toBeVisible();
+  await captureScreen(page, 'actions-archived');
+
+  await page.getByRole('radio', { name: 'Assigned to me' }).tap();
+  await captureScreen(page, 'actions-none-assigned');
 });

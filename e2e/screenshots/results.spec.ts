@@ -7,7 +7,13 @@ import {
   holdRoute,
   test,
 } from '../support';
-import { addActions, createTeamInThirdRound, submitRatings, TOP_RISK_TITLE } from './resultsData';
+import {
+  addActions,
+  createTeamInThirdRound,
+  DISPUTED_RISK_TITLE,
+  submitRatings,
+  TOP_RISK_TITLE,
+} from './resultsData';
 import { openSummary, tapButton } from '../support/assessmentScreens';
 import { closeSheet, openResults, openRiskSheet, waitUntilLive } from '../support/resultsScreens';
 
@@ -26,8 +32,15 @@ test('results of a recurring review', async ({ openApp }) => {
   await captureScreen(page, 'results-risk-retired');
   await closeSheet(sheet);
 
+  const disputedRiskSheet = await openRiskSheet(page, DISPUTED_RISK_TITLE);
+  await captureScreen(page, 'results-risk-low-consensus');
+  await closeSheet(disputedRiskSheet);
+
   await tapButton(page, 'Share');
   await captureScreen(page, 'results-share');
+  await holdRoute(page, 'GET /rounds/{round_id}/report.pdf');
+  await tapButton(page, /^PDF report/);
+  await captureScreen(page, 'results-share-preparing');
 });
 
 test('results between updates, and filters', async ({ openApp }) => {
@@ -43,11 +56,18 @@ test('results between updates, and filters', async ({ openApp }) => {
 
   await tapButton(page, 'Previous round');
   await tapButton(page, 'Filter');
-  await page.getByRole('checkbox', { name: 'Schedule' }).tap();
   await captureScreen(page, 'results-filters');
+  await page.getByRole('checkbox', { name: 'Schedule' }).tap();
   await tapButton(page, /^Show/);
   await page.getByRole('heading', { name: 'Not scored' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'results-filtered-groups');
+
+  await tapButton(page, 'Filter (1)');
+  await page.getByRole('checkbox', { name: 'Extreme' }).tap();
+  await tapButton(page, /^Show/);
+  await captureScreen(page, 'results-no-matches', () =>
+    page.getByText('Change or clear').scrollIntoViewIfNeeded(),
+  );
 });
 
 test('results for someone alone', async ({ openApp }) => {
@@ -57,15 +77,19 @@ test('results for someone alone', async ({ openApp }) => {
   await openResults(page);
   await captureScreen(page, 'results-alone');
 
-  await tapButton(page, 'See your own matrix');
+  await tapButton(page, /^See your own matrix/);
   await captureScreen(page, 'results-mine');
 
-  await openRiskSheet(page, TOP_RISK_TITLE);
+  const sheet = await openRiskSheet(page, TOP_RISK_TITLE);
   await captureScreen(page, 'results-mine-risk-sheet');
 
   await team.closeRound();
   await expect(page.getByText('Breakdown hidden')).toBeVisible();
   await captureScreen(page, 'results-risk-withheld');
+
+  await closeSheet(sheet);
+  await page.getByRole('tab', { name: 'Team' }).tap();
+  await captureScreen(page, 'results-closed');
 });
 
 test('results while loading, failed, polling and empty', async ({ openApp }) => {
@@ -85,6 +109,11 @@ test('results while loading, failed, polling and empty', async ({ openApp }) => 
   await expect(page.getByText('No submissions yet')).toBeVisible({ timeout: 20_000 });
   await captureScreen(page, 'results-empty');
 
+  await failRoute(page, 'GET /reviews/{review_id}/actions');
+  const sheet = await openRiskSheet(page, 'Budget overrun');
+  await captureScreen(page, 'results-risk-unscored');
+  await closeSheet(sheet);
+
   await page.getByRole('tab', { name: 'Mine' }).tap();
   await captureScreen(page, 'results-mine-empty');
 });
@@ -96,6 +125,7 @@ test('results offline, with Submit queued', async ({ openApp }) => {
   const page = await openApp(team.members[4]);
   await openResults(page);
   await waitUntilLive(page);
+  await captureScreen(page, 'results-not-submitted');
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
   await goOffline(page);
@@ -104,42 +134,4 @@ test('results offline, with Submit queued', async ({ openApp }) => {
   await tapButton(page, 'Done');
   await openResults(page);
   await captureScreen(page, 'results-offline');
-});
-
-test('an archived review with 30 long-named risks in one cell', async ({ openApp }) => {
-  const risks = Array.from({ length: 30 }, (_, index) => ({
-    title: `Subsidiary ${index + 10} cannot demonstrate compliance with cross-border data protection standards before the regulator’s deadline`,
-    description: 'Records are incomplete, so an audit would take months to answer. '
-      .repeat(8)
-      .slice(0, 500),
-    category: 'International regulatory compliance and corporate governance',
-  }));
-  const team = await createTeam({ risks });
-  for (const member of team.members) await team.submitAnswers(member, Array(30).fill([5, 5]));
-  await team.archiveReview();
-  const page = await openApp(team.owner);
-  await openResults(page);
-  await captureScreen(page, 'results-one-cell');
-
-  await tapButton(page, /^Stack of 30/);
-  await captureScreen(page, 'results-stack');
-
-  await openRiskSheet(page, risks[0]!.title);
-  await captureScreen(page, 'results-risk-long-text');
-});
-
-test('a score over 100 rounds, with gaps', async ({ openApp }) => {
-  const team = await createTeam({ memberCount: 1 });
-  for (let roundNumber = 1; roundNumber < 100; roundNumber += 1) {
-    const likelihood = Math.round(3 + 2 * Math.sin(roundNumber / 9));
-    const impact = Math.round(4 + Math.sin(roundNumber / 4));
-    if (roundNumber % 30 < 25) await team.submitAnswers(team.owner, [[likelihood, impact]]);
-    await team.closeRound();
-    await team.startNextRound();
-  }
-  const page = await openApp(team.owner);
-  await openResults(page);
-  await tapButton(page, 'Previous round');
-  await openRiskSheet(page, 'Budget overrun');
-  await captureScreen(page, 'results-risk-100-rounds');
 });

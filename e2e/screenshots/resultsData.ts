@@ -4,6 +4,16 @@ import { format } from 'date-fns/format';
 import { createTeam, type Answer, type Team } from '../support';
 
 export const TOP_RISK_TITLE = 'A key person leaves before delivery';
+export const DISPUTED_RISK_TITLE = 'A supplier delivers late or poorly';
+
+/** Thirty risks whose title, description and category have the greatest allowed length. */
+export const LONG_RISKS = Array.from({ length: 30 }, (_, index) => ({
+  title: `Subsidiary ${index + 10} cannot demonstrate compliance with cross-border data protection standards before the regulator’s deadline`,
+  description: 'Records are incomplete, so an audit would take months to answer. '
+    .repeat(8)
+    .slice(0, 500),
+  category: 'International regulatory compliance and corporate governance',
+}));
 
 /** The team's typical rating of some risks of the Projects library, by deck index. */
 const TYPICAL_RATINGS: Record<number, [likelihood: number, impact: number]> = {
@@ -71,7 +81,7 @@ export async function addActions(team: Team): Promise<void> {
     return team.addAction(riskTitle, { text, assigneeId, dueDate });
   }
 
-  await addAction('A supplier delivers late or poorly', 'Line up a second supplier', 0, -3);
+  await addAction(DISPUTED_RISK_TITLE, 'Line up a second supplier', 0, -3);
   await addAction(TOP_RISK_TITLE, 'Pair on the billing system', 1, 14);
   await team.addAction('Costs overrun the budget', { text: 'Agree a spending cap' });
   const { id } = await addAction(TOP_RISK_TITLE, 'Write the release runbook', 2, -1);
