@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKeyConstraint, SmallInteger, Uuid
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKeyConstraint, Index, SmallInteger, Uuid
 from sqlmodel import Field
 
 from riskdeck.clock import get_current_time
@@ -50,11 +50,13 @@ class Submission(TableModel, table=True):
             "1 <= ALL (likelihoods || impacts) AND 5 >= ALL (likelihoods || impacts)",
             name="rating_range",
         ),
+        # With `round_id`, a lookup by both columns reads one row whichever index it uses.
+        Index(None, "user_id", "round_id"),
     )
 
     round_id: UUID = Field(primary_key=True, foreign_key="rounds.id", ondelete="CASCADE")
     # Not a foreign key: account deletion replaces it with a random id.
-    user_id: UUID = Field(primary_key=True, index=True)
+    user_id: UUID = Field(primary_key=True)
     risk_ids: list[UUID] = Field(sa_type=ARRAY(Uuid()))
     likelihoods: list[int | None] = Field(sa_type=ARRAY(SmallInteger))
     impacts: list[int | None] = Field(sa_type=ARRAY(SmallInteger))
