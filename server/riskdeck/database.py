@@ -6,9 +6,10 @@ this order: user, library, review, round, member.
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends, Request
+from pydantic import BaseModel
 from sqlalchemy import URL, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
@@ -16,6 +17,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 SessionFactory = async_sessionmaker[AsyncSession]
+Model = TypeVar("Model", bound=BaseModel)
 
 # One event loop cannot keep more connections busy, and writes to a round queue on its row lock.
 DEFAULT_POOL_SIZE = 8
@@ -63,6 +65,8 @@ SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory
 async def open_session(session_factory: SessionFactoryDependency) -> AsyncIterator[AsyncSession]:
     async with session_factory() as session:
         yield session
+        # This only ends a read. On a rollback, psycopg would discard its prepared statements.
+        await session.commit()
 
 
 # The "function" scope releases the connection when the handler returns, so streams hold none.
@@ -72,3 +76,12 @@ DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function"
 def select_columns(*columns: Any) -> Select[*tuple[Any, ...]]:
     """SQLModel's `select` for more than the four columns that its type overloads allow."""
     return Select(*columns)
+
+
+async def fetch_models(
+    session: AsyncSession, model: type[Model], query: Select[*tuple[Any, ...]], **parameters: object
+) -> list[Model]:
+    """Validate each row as a dict, which takes a third of the time of reading its attributes."""
+    column_names = query.selected_columns.keys()
+    rows = await session.exec(query, params=parameters)
+    return [model.model_validate(dict(zip(column_names, row, strict=True))) for row in rows.all()]

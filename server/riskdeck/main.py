@@ -81,7 +81,8 @@ async def run_services(app: FastAPI, settings: Settings) -> AsyncIterator[None]:
         app.state.session_factory = session_factory
         app.state.broadcaster = broadcaster
         await seed_built_in_libraries(session_factory)
-        # Otherwise each full garbage collection scans every loaded module, and pauses all requests.
+        # Unless frozen, the loaded modules are scanned by each full collection as requests wait.
+        gc.collect()
         gc.freeze()
         yield
 

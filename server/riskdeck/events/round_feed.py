@@ -8,19 +8,21 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sse_starlette import ServerSentEvent
 
 from riskdeck.accounts.models import UserSession
+from riskdeck.background_tasks import run_in_background
 from riskdeck.clock import get_current_time
 from riskdeck.database import SessionFactory
 from riskdeck.events.subscription import Subscription
 from riskdeck.members.models import ReviewMember
 from riskdeck.results.service import get_serialized_results
 from riskdeck.rounds.models import Round
-from riskdeck.rounds.progress import build_round_summary
+from riskdeck.rounds.schemas import RoundSummary
 
 logger = logging.getLogger(__name__)
 
 # Changes within this interval are coalesced into one refresh.
-MIN_REFRESH_INTERVAL_SECONDS = 0.05
+MIN_REFRESH_INTERVAL_SECONDS = 0.07
 RETRY_INTERVAL_SECONDS = 1
+PING_INTERVAL_SECONDS = 15
 
 ROUND_QUERY = select(Round).where(Round.id == bindparam("round_id"))
 AUTHORIZED_TOKENS_QUERY = (
@@ -53,7 +55,17 @@ class RoundFeed:
         self._is_refresh_due.set()
 
     async def serve_subscriptions(self) -> None:
-        """Refresh on request, and return once the last subscription has ended."""
+        """Send events and pings, and return once the last subscription has ended."""
+        async with run_in_background(self._send_pings()):
+            await self._refresh_on_request()
+
+    async def _send_pings(self) -> None:
+        while True:
+            await asyncio.sleep(PING_INTERVAL_SECONDS)
+            for subscription in self.subscriptions:
+                subscription.send_ping()
+
+    async def _refresh_on_request(self) -> None:
         while await self._is_refresh_due.wait() and self.subscriptions:
             has_review_changed, self._has_review_changed = self._has_review_changed, False
             self._is_refresh_due.clear()
@@ -70,7 +82,7 @@ class RoundFeed:
         # A subscription that starts during these queries waits for the next refresh, so that its
         # first events are never older than the subscription itself.
         subscriptions = list(self.subscriptions)
-        async with self._session_factory() as session:
+        async with self._session_factory.begin() as session:
             result = await session.exec(ROUND_QUERY, params={"round_id": self._round_id})
             review_round = result.one()
             if review_round.results_version != self._results_version:
@@ -80,7 +92,9 @@ class RoundFeed:
             # Access is read last, so nobody receives a state from after their access ended.
             token_hashes = await find_authorized_tokens(session, self.review_id, subscriptions)
 
-        progress = encode_event("progress", build_round_summary(review_round).model_dump_json())
+        progress = encode_event(
+            "progress", RoundSummary.model_validate(review_round).model_dump_json()
+        )
         for subscription in subscriptions:
             if subscription.token_hash not in token_hashes:
                 subscription.close()

@@ -6,7 +6,6 @@ from riskdeck.events.broadcaster import Broadcaster
 from riskdeck.events.subscription import Subscription
 from riskdeck.rounds.dependencies import MemberRound
 
-PING_INTERVAL_SECONDS = 15
 SEND_TIMEOUT_SECONDS = 30
 
 router = APIRouter(tags=["events"])
@@ -32,6 +31,5 @@ async def stream_round(
         access.review_round.id,
         Subscription(access.user_id, token_hash),
     )
-    return EventSourceResponse(
-        events, ping=PING_INTERVAL_SECONDS, send_timeout=SEND_TIMEOUT_SECONDS
-    )
+    # The round's feed sends the pings. The built-in ones need a 7 kB task for each stream.
+    return EventSourceResponse(events, ping=0, send_timeout=SEND_TIMEOUT_SECONDS)

@@ -1,9 +1,15 @@
 import asyncio
+import math
 from collections.abc import AsyncIterator
 from uuid import UUID
 
+from sse_starlette import ServerSentEvent
+
 # Results are a hundred times the size of progress, so a busy round would saturate a phone's link.
-MIN_RESULTS_INTERVAL_SECONDS = 0.55
+# Those that follow others within this time wait as long again, and only the latest are sent.
+RESULTS_DELAY_SECONDS = 0.5
+
+PING_EVENT = ServerSentEvent(comment="ping").encode()
 
 
 class Subscription:
@@ -17,14 +23,18 @@ class Subscription:
         self.token_hash = token_hash
         self._results_version: int | None = None
         self._pending_events: dict[str, bytes] = {}
-        self._throttled_results: bytes | None = None
-        self._is_throttling = False
+        self._latest_results = b""
+        self._results_release_time = -math.inf
+        self._is_release_scheduled = False
         self._is_closed = False
         self._is_ready = asyncio.Event()
 
     @property
     def is_new(self) -> bool:
         return self._results_version is None
+
+    def send_ping(self) -> None:
+        self._enqueue_event("ping", PING_EVENT)
 
     def send_progress(self, event: bytes) -> None:
         self._enqueue_event("progress", event)
@@ -33,8 +43,14 @@ class Subscription:
         if version == self._results_version:
             return
         self._results_version = version
-        self._throttled_results = event
-        if not self._is_throttling:
+        self._latest_results = event
+        if self._is_release_scheduled:
+            return
+        loop = asyncio.get_running_loop()
+        if loop.time() - self._results_release_time < RESULTS_DELAY_SECONDS:
+            self._is_release_scheduled = True
+            loop.call_later(RESULTS_DELAY_SECONDS, self._release_results)
+        else:
             self._release_results()
 
     def close(self) -> None:
@@ -51,12 +67,9 @@ class Subscription:
                 await self._is_ready.wait()
 
     def _release_results(self) -> None:
-        event, self._throttled_results = self._throttled_results, None
-        self._is_throttling = event is not None
-        if event is not None:
-            self._enqueue_event("results", event)
-            loop = asyncio.get_running_loop()
-            loop.call_later(MIN_RESULTS_INTERVAL_SECONDS, self._release_results)
+        self._is_release_scheduled = False
+        self._results_release_time = asyncio.get_running_loop().time()
+        self._enqueue_event("results", self._latest_results)
 
     def _enqueue_event(self, event_type: str, event: bytes) -> None:
         self._pending_events[event_type] = event

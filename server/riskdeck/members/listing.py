@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from riskdeck.accounts.models import User
 from riskdeck.clock import get_current_time
-from riskdeck.database import select_columns
+from riskdeck.database import fetch_models, select_columns
 from riskdeck.mail.enums import EmailStatus
 from riskdeck.mail.models import QUEUED_EMAIL_TIMEOUT, EmailLog
 from riskdeck.members.conditions import HAS_SUBMITTED, IS_FACILITATOR, IS_OWNER
@@ -70,10 +70,12 @@ async def list_members(
     query = MEMBERS_QUERY
     if joined_before is not None:
         query = query.where(col(ReviewMember.joined_at) <= joined_before)
-    parameters = {
-        "review_id": review_round.review_id,
-        "round_id": review_round.id,
-        "viewer_id": viewer_id,
-        "email_cutoff_time": get_current_time() - QUEUED_EMAIL_TIMEOUT,
-    }
-    return [Member.model_validate(row) for row in await session.exec(query, params=parameters)]
+    return await fetch_models(
+        session,
+        Member,
+        query,
+        review_id=review_round.review_id,
+        round_id=review_round.id,
+        viewer_id=viewer_id,
+        email_cutoff_time=get_current_time() - QUEUED_EMAIL_TIMEOUT,
+    )

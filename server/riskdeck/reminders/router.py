@@ -8,7 +8,6 @@ from riskdeck.mail.service import MailerDependency
 from riskdeck.reminders.service import queue_round_emails, record_reminder
 from riskdeck.reviews.models import Review
 from riskdeck.rounds.dependencies import LockedOpenOwnerRound
-from riskdeck.rounds.progress import build_round_summary
 from riskdeck.rounds.schemas import RoundSummary
 
 router = APIRouter(tags=["reminders"])
@@ -35,4 +34,4 @@ async def remind_members(
     )
     await notify_review_changed(session, review_round.review_id)
     await session.commit()
-    return build_round_summary(review_round)
+    return RoundSummary.model_validate(review_round)

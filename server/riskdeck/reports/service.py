@@ -18,7 +18,7 @@ from riskdeck.reviews.access import get_review_access
 from riskdeck.rounds.deck import list_deck
 from riskdeck.rounds.dependencies import RoundAccess
 from riskdeck.rounds.models import Round
-from riskdeck.rounds.progress import build_round_summary
+from riskdeck.rounds.schemas import RoundSummary
 
 MAX_MATRIX_EMAILS_PER_ROUND = 5
 
@@ -31,7 +31,7 @@ async def load_report(session: AsyncSession, access: RoundAccess) -> Report:
         review_title=review_access.review.title,
         review_description=review_access.review.description,
         review_type=review_access.review.type,
-        review_round=build_round_summary(review_round),
+        review_round=RoundSummary.model_validate(review_round),
         published_submission_count=results.published_submission_count,
         risks=[_build_risk(result, risks_by_id[result.risk_id]) for result in results.risks],
         actions=[_build_action(action) for action in await list_actions(session, review_access)],

@@ -6,7 +6,6 @@ from riskdeck.database import DatabaseSession
 from riskdeck.responses import service, submissions
 from riskdeck.responses.schemas import OwnResponses, ResponsesInput
 from riskdeck.rounds.dependencies import LockedOpenRound, MemberRound
-from riskdeck.rounds.progress import build_round_summary
 from riskdeck.rounds.schemas import RoundSummary
 
 router = APIRouter(tags=["responses"])
@@ -36,4 +35,4 @@ async def delete_response(session: DatabaseSession, access: LockedOpenRound, ris
 async def submit_responses(session: DatabaseSession, access: LockedOpenRound) -> RoundSummary:
     await submissions.submit_responses(session, access.review_round, access.user_id)
     await session.commit()
-    return build_round_summary(access.review_round)
+    return RoundSummary.model_validate(access.review_round)

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Uuid, bindparam, column, true
+from sqlalchemy import ColumnElement, Integer, Uuid, bindparam
 from sqlalchemy.dialects.postgresql import array
 from sqlmodel import func
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -19,10 +19,15 @@ def build_histogram(rating_column: ColumnElement[int]) -> ColumnElement[Any]:
     return array([func.count().filter(rating_column == rating) for rating in ratings])
 
 
+# In the select list, `unnest` streams its rows. In FROM it stores them first, at twice the cost.
 RATING_ROWS = (
-    func.unnest(Submission.risk_ids, Submission.likelihoods, Submission.impacts)
-    .table_valued(column("risk_id", Uuid), column("likelihood", Integer), column("impact", Integer))
-    .render_derived()
+    select_columns(
+        func.unnest(Submission.risk_ids, type_=Uuid).label("risk_id"),
+        func.unnest(Submission.likelihoods, type_=Integer).label("likelihood"),
+        func.unnest(Submission.impacts, type_=Integer).label("impact"),
+    )
+    .where(Submission.round_id == bindparam("round_id"))
+    .subquery()
 )
 PRODUCT = RATING_ROWS.c.likelihood * RATING_ROWS.c.impact
 TOTALS_QUERY = (
@@ -33,8 +38,7 @@ TOTALS_QUERY = (
         func.sum(PRODUCT),
         func.sum(PRODUCT * PRODUCT),
     )
-    .join_from(Submission, RATING_ROWS, true())
-    .where(Submission.round_id == bindparam("round_id"), RATING_ROWS.c.likelihood.is_not(None))
+    .where(RATING_ROWS.c.likelihood.is_not(None))
     .group_by(RATING_ROWS.c.risk_id)
 )
 

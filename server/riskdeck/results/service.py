@@ -2,7 +2,7 @@ from fractions import Fraction
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +19,30 @@ from riskdeck.rounds.models import Round, RoundRisk
 SERIALIZED_RESULTS_QUERY = select(RoundResults.serialized_results).where(
     RoundResults.round_id == bindparam("round_id")
 )
+SCORES_QUERY = (
+    select(col(RoundResults.scores_by_risk_id))
+    .join(Round)
+    .where(Round.review_id == bindparam("review_id"), Round.number == bindparam("round_number"))
+)
+MARK_PUBLISHED_STATEMENT = (
+    update(Submission)
+    .where(col(Submission.round_id) == bindparam("target_round_id"), ~col(Submission.is_published))
+    .values(is_published=True)
+    .execution_options(synchronize_session=False)
+)
+
+
+def build_store_statement() -> Insert:
+    statement = insert(RoundResults)
+    new_values = {
+        name: statement.excluded[name] for name in ("serialized_results", "scores_by_risk_id")
+    }
+    return statement.on_conflict_do_update(
+        index_elements=["round_id"], set_=new_values
+    ).execution_options(dml_strategy="raw")
+
+
+STORE_STATEMENT = build_store_statement()
 
 
 async def get_serialized_results(session: AsyncSession, round_id: UUID) -> bytes:
@@ -39,11 +63,7 @@ async def publish_results(session: AsyncSession, review_round: Round) -> None:
         )
         for risk in await list_deck(session, review_round.id)
     ]
-    await session.exec(
-        update(Submission)
-        .where(col(Submission.round_id) == review_round.id, ~col(Submission.is_published))
-        .values(is_published=True)
-    )
+    await session.exec(MARK_PUBLISHED_STATEMENT, params={"target_round_id": review_round.id})
     review_round.published_submission_count = review_round.submitted_count
     review_round.unpublished_submission_count = 0
     review_round.has_member_joined_since_publication = False
@@ -70,26 +90,18 @@ async def store_results(
     review_round.extreme_risk_count = sum(risk.band is RiskBand.EXTREME for risk in risks)
     review_round.results_version += 1
     values = {
+        "round_id": review_round.id,
         "serialized_results": results.model_dump_json().encode(),
         "scores_by_risk_id": {
             str(risk.risk_id): risk.score for risk in risks if risk.score is not None
         },
     }
-    statement = insert(RoundResults).values(round_id=review_round.id, **values)
-    await session.exec(
-        statement.on_conflict_do_update(
-            index_elements=["round_id"], set_={name: statement.excluded[name] for name in values}
-        )
-    )
+    await session.exec(STORE_STATEMENT, params=values)
 
 
 async def get_previous_scores(session: AsyncSession, review_round: Round) -> dict[str, float]:
-    query = (
-        select(col(RoundResults.scores_by_risk_id))
-        .join(Round)
-        .where(Round.review_id == review_round.review_id, Round.number == review_round.number - 1)
-    )
-    return (await session.exec(query)).first() or {}
+    parameters = {"review_id": review_round.review_id, "round_number": review_round.number - 1}
+    return (await session.exec(SCORES_QUERY, params=parameters)).first() or {}
 
 
 async def list_score_history(session: AsyncSession, risk: RiskItem) -> list[ScoreHistoryEntry]:

@@ -20,7 +20,6 @@ from riskdeck.reviews.enums import ReviewStatus
 from riskdeck.reviews.models import Review
 from riskdeck.reviews.schemas import ReviewDetail, ReviewFields, ReviewSummary
 from riskdeck.rounds.models import Round
-from riskdeck.rounds.progress import build_round_summary
 from riskdeck.settings import Settings
 
 HAS_SUBMISSION = exists().where(
@@ -54,7 +53,7 @@ async def list_review_summaries(session: AsyncSession, user_id: UUID) -> list[Re
     rows = await session.exec(SUMMARIES_QUERY, params={"user_id": user_id})
     return [
         ReviewSummary(
-            **dict(build_review_fields(review, current_round, role)),
+            **vars(build_review_fields(review, current_round, role)),
             is_submitted=is_submitted,
             extreme_risk_count=current_round.extreme_risk_count,
             assigned_action_count=assigned_action_count,
@@ -77,12 +76,12 @@ async def get_review_detail(
         raise ApiError(ErrorCode.NOT_FOUND, REVIEW_NOT_FOUND_DETAIL)
     retired_risk_ids = await session.exec(RETIRED_RISK_IDS_QUERY, params=parameters)
     return ReviewDetail(
-        **dict(build_review_fields(review, rounds[-1], viewer.role)),
+        **vars(build_review_fields(review, rounds[-1], viewer.role)),
         description=review.description,
         library_id=review.library_id,
         join_code=review.join_code,
         join_url=build_join_url(settings, review.join_code) if review.join_code else None,
-        rounds=[build_round_summary(review_round) for review_round in rounds],
+        rounds=rounds,
         last_submitted_round_id=submitted_ids[-1] if submitted_ids else None,
         members=members,
         retired_risk_ids=list(retired_risk_ids),
@@ -98,6 +97,6 @@ def build_review_fields(review: Review, current_round: Round, role: MemberRole) 
         status=review.status,
         role=role,
         is_owner_facilitating=review.is_owner_facilitating,
-        current_round=build_round_summary(current_round),
+        current_round=current_round,
         created_at=review.created_at,
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import col, exists, func, insert, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from riskdeck.database import fetch_models
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.events.notifications import notify_review_changed
 from riskdeck.libraries.models import RiskItem
@@ -35,12 +36,12 @@ async def copy_library_risks(session: AsyncSession, review: Review) -> None:
 
 
 async def list_snapshot(session: AsyncSession, review_id: UUID) -> list[Risk]:
-    rows = await session.exec(
+    query = (
         select(RiskItem.id, RiskItem.title, RiskItem.description, RiskItem.category)
         .where(RiskItem.review_id == review_id)
         .order_by(col(RiskItem.position))
     )
-    return [Risk.model_validate(row) for row in rows]
+    return await fetch_models(session, Risk, query)
 
 
 async def set_risk_retired(

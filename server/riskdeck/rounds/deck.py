@@ -4,6 +4,7 @@ from sqlalchemy import bindparam
 from sqlmodel import col, insert, literal, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from riskdeck.database import fetch_models
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.libraries.models import RiskItem
 from riskdeck.libraries.schemas import Risk
@@ -19,8 +20,7 @@ DECK_QUERY = (
 
 async def list_deck(session: AsyncSession, round_id: UUID) -> list[Risk]:
     """Return a round's risks in library order, added risks last."""
-    rows = await session.exec(DECK_QUERY, params={"round_id": round_id})
-    return [Risk.model_validate(row) for row in rows]
+    return await fetch_models(session, Risk, DECK_QUERY, round_id=round_id)
 
 
 async def create_deck(session: AsyncSession, review_round: Round) -> None:

@@ -5,6 +5,7 @@ from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from riskdeck.clock import get_current_time
+from riskdeck.results.publication import PublicationState, count_submissions_until_update
 from riskdeck.rounds.enums import RoundStatus
 from riskdeck.tables import TableModel, create_enum_type
 
@@ -45,6 +46,21 @@ class Round(TableModel, table=True):
     @property
     def is_closed(self) -> bool:
         return self.status is RoundStatus.CLOSED
+
+    @property
+    def publication_state(self) -> PublicationState:
+        return PublicationState(
+            is_closed=self.is_closed,
+            member_count=self.member_count,
+            submitted_count=self.submitted_count,
+            published_count=self.published_submission_count,
+            unpublished_count=self.unpublished_submission_count,
+            has_member_joined_since_publication=self.has_member_joined_since_publication,
+        )
+
+    @property
+    def submissions_until_update(self) -> int | None:
+        return count_submissions_until_update(self.publication_state)
 
 
 class RoundRisk(TableModel, table=True):

@@ -8,13 +8,10 @@ from riskdeck.members.conditions import HAS_SUBMITTED, IS_FACILITATOR
 from riskdeck.members.models import ReviewMember
 from riskdeck.responses.models import Submission
 from riskdeck.results.publication import (
-    PublicationState,
-    count_submissions_until_update,
     should_publish_results,
 )
 from riskdeck.results.service import publish_results
 from riskdeck.rounds.models import Round
-from riskdeck.rounds.schemas import RoundSummary
 
 PENDING_MEMBER_COUNT = (
     select(func.count())
@@ -56,24 +53,5 @@ async def update_counts(session: AsyncSession, review_round: Round) -> None:
 
 
 async def publish_results_if_due(session: AsyncSession, review_round: Round) -> None:
-    if should_publish_results(get_publication_state(review_round)):
+    if should_publish_results(review_round.publication_state):
         await publish_results(session, review_round)
-
-
-def get_publication_state(review_round: Round) -> PublicationState:
-    return PublicationState(
-        is_closed=review_round.is_closed,
-        member_count=review_round.member_count,
-        submitted_count=review_round.submitted_count,
-        published_count=review_round.published_submission_count,
-        unpublished_count=review_round.unpublished_submission_count,
-        has_member_joined_since_publication=review_round.has_member_joined_since_publication,
-    )
-
-
-def build_round_summary(review_round: Round) -> RoundSummary:
-    summary = RoundSummary.model_validate(review_round)
-    summary.submissions_until_update = count_submissions_until_update(
-        get_publication_state(review_round)
-    )
-    return summary

@@ -14,7 +14,6 @@ from riskdeck.rounds.dependencies import (
     LockedOwnerRound,
     MemberRound,
 )
-from riskdeck.rounds.progress import build_round_summary
 from riskdeck.rounds.schemas import AddedRiskInput, RoundSummary
 
 router = APIRouter(tags=["rounds"])
@@ -39,21 +38,21 @@ async def start_next_round(
         owner=user,
     )
     await session.commit()
-    return build_round_summary(next_round)
+    return RoundSummary.model_validate(next_round)
 
 
 @router.post("/rounds/{round_id}/close")
 async def close_round(session: DatabaseSession, access: LockedOpenOwnerRound) -> RoundSummary:
     await service.close_round(session, access.review_round)
     await session.commit()
-    return build_round_summary(access.review_round)
+    return RoundSummary.model_validate(access.review_round)
 
 
 @router.post("/rounds/{round_id}/reopen")
 async def reopen_round(session: DatabaseSession, access: LockedOwnerRound) -> RoundSummary:
     await service.reopen_round(session, access.review_round)
     await session.commit()
-    return build_round_summary(access.review_round)
+    return RoundSummary.model_validate(access.review_round)
 
 
 @router.get("/rounds/{round_id}/risks")

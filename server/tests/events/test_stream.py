@@ -1,7 +1,11 @@
+import asyncio
+
+from httpx import AsyncClient
 from sqlalchemy import text
 
+from riskdeck.events import round_feed
 from tests.support.members import get_member_path
-from tests.support.streams import connect_stream
+from tests.support.streams import EVENT_TIMEOUT_SECONDS, connect_stream
 
 TERMINATE_OTHER_CONNECTIONS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
@@ -17,6 +21,18 @@ async def test_stream_starts_with_progress_and_results(team, server_url):
         events = await stream.read_initial_events()
 
     assert events == {"progress": await team.get_round(), "results": await team.get_results()}
+
+
+async def test_idle_stream_keeps_receiving_pings(team, server_url, monkeypatch):
+    monkeypatch.setattr(round_feed, "PING_INTERVAL_SECONDS", 0.01)
+
+    async with (
+        asyncio.timeout(EVENT_TIMEOUT_SECONDS),
+        AsyncClient(headers=team.owner.headers, trust_env=False) as client,
+        client.stream("GET", f"{server_url}{team.round_path}/stream") as response,
+    ):
+        comments = (line async for line in response.aiter_lines() if line.startswith(":"))
+        assert [await anext(comments), await anext(comments)] == [": ping", ": ping"]
 
 
 async def test_second_stream_starts_with_current_results(team, open_stream, server_url):
