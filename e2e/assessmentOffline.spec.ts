@@ -24,11 +24,12 @@ import { getVisibleText, openReview } from './support/reviewScreens';
 
 /** Waits until Home has stored the review, its open deck and the user's responses on the phone. */
 async function waitForPrefetch(page: Page, team: Team): Promise<void> {
-  const { id, currentRound, rounds } = await team.getReview();
+  const { id, currentRound, lastSubmittedRoundId } = await team.getReview();
   const queryKeys = [
     ['review', id],
     ['deck', currentRound.id],
-    ...rounds.map((round) => ['responses', round.id]),
+    ['responses', currentRound.id],
+    ...(lastSubmittedRoundId ? [['responses', lastSubmittedRoundId]] : []),
   ];
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage)))
@@ -131,20 +132,41 @@ test('with two devices, the last write to reach the server wins', async ({ openA
     .toEqual({ 'Budget overrun': null, 'Key person leaves': [2, 3] });
 });
 
-test('an unchanged 30-risk round takes four taps from Home, offline', async ({ openApp }) => {
+/** The owner submitted in round 1, which is closed, and round 2 is open. */
+async function createTeamInSecondRound() {
   const team = await createTeam({ builtInKey: 'projects' });
   await team.submitAnswers(team.owner, [[4, 5], null, [2, 3]]);
   const previousAnswers = await getSavedAnswers(team, team.owner);
+  await team.closeRound();
+  await team.startNextRound();
+  return { team, previousAnswers };
+}
+
+async function submitLastAnswersInFourTaps(page: Page): Promise<void> {
+  await openReview(page);
+  await tapButton(page, 'Start swiping');
+  await tapButton(page, 'Start from my last answers');
+  await tapButton(page, 'Submit');
+}
+
+test('an unchanged 30-risk round takes four taps from Home', async ({ openApp }) => {
+  const { team, previousAnswers } = await createTeamInSecondRound();
+
+  await submitLastAnswersInFourTaps(await openApp(team.owner));
+
+  await waitForSubmission(team);
+  expect(await getSavedAnswers(team, team.owner)).toEqual(previousAnswers);
+});
+
+test('the same four taps work offline, after a missed round', async ({ openApp }) => {
+  const { team, previousAnswers } = await createTeamInSecondRound();
   await team.closeRound();
   await team.startNextRound();
   const page = await openApp(team.owner);
   await waitForPrefetch(page, team);
   await goOffline(page);
 
-  await openReview(page);
-  await tapButton(page, 'Start swiping');
-  await tapButton(page, 'Start from my last answers');
-  await tapButton(page, 'Submit');
+  await submitLastAnswersInFourTaps(page);
   await goOnline(page);
 
   await waitForSubmission(team);

@@ -7,7 +7,7 @@ import { useDeck } from './rounds';
 import type { Assessment, RefusedAnswer, SubmissionStatus } from '../stores/assessment/assessment';
 import type { AssessmentActions } from '../stores/assessment/assessmentActions';
 import { getResponsesQuery } from '../stores/cache/offlineQueries';
-import { getPreviousRound } from '../stores/cache/reviewUpdates';
+import { getLastAnsweredRoundId } from '../stores/cache/reviewUpdates';
 
 export type { Assessment, AssessmentActions, RefusedAnswer, SubmissionStatus };
 
@@ -32,8 +32,8 @@ export function useAssessment(reviewId: string, roundId: string): AssessmentQuer
   const requiredQueries = [reviewQuery, deckQuery, responsesQuery];
 
   const review = reviewQuery.data;
-  const previousRound = review?.currentRound.id === roundId && getPreviousRound(review, roundId);
-  const optionalQueries = previousRound ? [getResponsesQuery(account, previousRound.id)] : [];
+  const previousRoundId = review?.currentRound.id === roundId && getLastAnsweredRoundId(review);
+  const optionalQueries = previousRoundId ? [getResponsesQuery(account, previousRoundId)] : [];
   useQueries({ queries: optionalQueries });
 
   // The queries above only fetch. The store reads the cache and the queue in one step, so no

@@ -34,7 +34,7 @@ export interface Assessment {
   unratedRisks: Risk[];
   /** The card that Undo brings back. */
   undoableRisk: Risk | undefined;
-  /** The previous round's responses to the remaining cards. */
+  /** The user's last responses, from an earlier round, to the remaining cards. */
   copyableResponses: RiskResponse[];
   /** Responses that reached the server after the round had closed. They were not counted. */
   refusedAnswers: RefusedAnswer[];

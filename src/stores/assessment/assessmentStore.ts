@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import { buildAssessment, type Assessment, type AssessmentSources } from './assessment';
 import { createAssessmentActions, type AssessmentActions } from './assessmentActions';
 import { queryKeys } from '../cache/queryKeys';
-import { getPreviousRound, type RoundIds } from '../cache/reviewUpdates';
+import { getLastAnsweredRoundId, type RoundIds } from '../cache/reviewUpdates';
 import type { QueueContext } from '../queue/queueContext';
 
 /** Derives one round's `Assessment` from the cache and the queue, once for all mounted screens. */
@@ -30,9 +30,11 @@ export function createAssessmentStore(
     const savedResponses = queryClient.getQueryData(queryKeys.responses(roundId));
     if (!review || !round || !deck || !savedResponses) return undefined;
 
-    const previousRound = getPreviousRound(review, roundId);
+    const previousRoundId = getLastAnsweredRoundId(review);
     const previousResponses =
-      previousRound && queryClient.getQueryData(queryKeys.responses(previousRound.id));
+      previousRoundId === undefined
+        ? undefined
+        : queryClient.getQueryData(queryKeys.responses(previousRoundId));
     const { writes, refusedPayloads } = queue.getState();
     return {
       round,

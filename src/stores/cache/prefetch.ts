@@ -8,7 +8,7 @@ import { parseQueryKey, queryKeys } from './queryKeys';
 import { invalidateKeys } from './queryUpdates';
 import {
   getCachedReviews,
-  getPreviousRound,
+  getLastAnsweredRoundId,
   invalidateChangedAssessment,
   invalidateSubmittedDrafts,
 } from './reviewUpdates';
@@ -33,9 +33,9 @@ export async function prefetchReview(clients: Clients, reviewId: string): Promis
     ...getResponsesQuery(clients, roundId),
     staleTime: RESPONSES_MAX_AGE_MS,
   });
-  const previousRound = getPreviousRound(review, roundId);
-  if (!previousRound) return;
-  await queryClient.query({ ...getResponsesQuery(clients, previousRound.id), staleTime: Infinity });
+  const previousRoundId = getLastAnsweredRoundId(review);
+  if (!previousRoundId) return;
+  await queryClient.query({ ...getResponsesQuery(clients, previousRoundId), staleTime: Infinity });
 }
 
 function invalidateChangedReview(queryClient: QueryClient, summary: ReviewSummary): void {

@@ -18,8 +18,9 @@ export function getCachedReviews(queryClient: QueryClient): Review[] {
     .flatMap(([, review]) => review ?? []);
 }
 
-export function getPreviousRound(review: Review, roundId: string): Round | undefined {
-  return review.rounds[review.rounds.findIndex(({ id }) => id === roundId) - 1];
+/** The round that "Start from my last answers" copies. With no submission, it may hold drafts. */
+export function getLastAnsweredRoundId(review: Review): string | undefined {
+  return review.lastSubmittedRoundId ?? review.rounds.at(-2)?.id;
 }
 
 /** Invalidates the deck and responses if `round` shows that they changed. Call before storing it. */
@@ -70,6 +71,8 @@ export function storeRound(queryClient: QueryClient, round: Round): void {
     ...review,
     currentRound: round.number < review.currentRound.number ? review.currentRound : round,
     rounds: upsertItem(review.rounds, round).sort((first, second) => first.number - second.number),
+    lastSubmittedRoundId:
+      round.number > review.currentRound.number ? null : review.lastSubmittedRoundId,
   }));
   patchReviewSummary(queryClient, round.reviewId, (summary) => applyRoundToSummary(summary, round));
 }

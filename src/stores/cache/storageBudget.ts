@@ -1,7 +1,7 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
 import { parseQueryKey, type ResourceName } from './queryKeys';
-import { getCachedReviews, getPreviousRound } from './reviewUpdates';
+import { getCachedReviews, getLastAnsweredRoundId } from './reviewUpdates';
 
 // AsyncStorage holds 6 MB on Android. The rest is left for the queue and SQLite's overhead.
 const MAX_CACHE_BYTE_COUNT = 3_500_000;
@@ -26,7 +26,7 @@ function sortByPriority(queryClient: QueryClient): Query[] {
   for (const review of getCachedReviews(queryClient)) {
     if (review.currentRound.status !== 'open') continue;
     openIds.add(review.id).add(review.currentRound.id);
-    previousRoundIds.add(getPreviousRound(review, review.currentRound.id)?.id);
+    previousRoundIds.add(getLastAnsweredRoundId(review));
   }
 
   function getRank(query: Query): number {

@@ -62,3 +62,28 @@ test('copying from Summary keeps the answers given in this round', async () => {
     { riskId: 'risk-2', likelihood: 3, impact: 4 },
   ]);
 });
+
+test('a member who missed a round starts from their last submission', async () => {
+  const api = new MockApi();
+  const firstRound = createRound({ status: 'closed' });
+  const rounds = [
+    firstRound,
+    createRound({ id: 'round-2', number: 2, status: 'closed' }),
+    createRound({ id: 'round-3', number: 3 }),
+  ];
+  const server = mockReview(api, {
+    review: createReview({ rounds, lastSubmittedRoundId: 'round-1' }),
+  });
+  mockRound(api, firstRound, { ownResponses: createSubmittedResponses([createOwnResponse()]) });
+  await renderApp({
+    api,
+    initialRoute: 'Deck',
+    params: { reviewId: 'review-1', roundId: 'round-3' },
+  });
+
+  await pressButton('Start from my last answers');
+
+  expect(server.ownResponses.responses).toMatchObject([
+    { riskId: 'risk-1', likelihood: 3, impact: 4 },
+  ]);
+});
