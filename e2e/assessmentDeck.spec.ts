@@ -1,6 +1,7 @@
 import { createTeam, dragByTouch, expect, restartApp, test } from './support';
 import {
   answerCards,
+  getRatingSheet,
   getSavedAnswers,
   getTopCard,
   getTopCardOffset,
@@ -94,6 +95,20 @@ test('twelve fast taps answer twelve cards', async ({ openApp }) => {
 
   await expect(page.getByText('13 of 30')).toBeVisible();
   await expect.poll(async () => (await team.getResponses(team.owner)).responses).toHaveLength(12);
+});
+
+test('dragging the rating sheet down leaves an unrated draft', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.owner);
+  await openDeck(page);
+  await swipeCard(page, 'right');
+
+  await dragByTouch(getRatingSheet(page).getByRole('heading'), { deltaY: 300 });
+
+  await expect(getRatingSheet(page)).toBeHidden();
+  await expect
+    .poll(() => getSavedAnswers(team, team.owner))
+    .toEqual({ 'Budget overrun': 'unrated' });
 });
 
 test('the deck resumes where it stopped after a restart', async ({ openApp }) => {

@@ -74,9 +74,13 @@ test('acceptance check 11: an edit in a closed round is rejected with "Round clo
   openApp,
 }) => {
   const team = await createTeam({ risks: ['Budget overrun'] });
-  await team.saveAnswers(team.participant, [[2, 2]]);
   const page = await openApp(team.participant);
-  await openSummary(page);
+  await openDeck(page);
+  await answerCards(page, [[2, 2]]);
+  await expect
+    .poll(() => getSavedAnswers(team, team.participant))
+    .toEqual({ 'Budget overrun': [2, 2] });
+  await tapButton(page, 'Summary');
   await tapButton(page, /^Budget overrun/);
   await team.closeRound();
 

@@ -13,7 +13,7 @@ import { openReview, restartWithoutCache } from '../support/reviewScreens';
 for (const screenName of ['deck', 'summary']) {
   test(`a ${screenName} that does not load`, async ({ openApp }) => {
     const team = await createTeam();
-    if (screenName === 'summary') await team.submitAnswers(team.owner, []);
+    if (screenName === 'summary') await team.closeRound();
     const page = await openApp(team.owner);
     await failRoute(page, 'GET /rounds/{round_id}/risks');
     const releaseRoute = await holdRoute(page, 'GET /rounds/{round_id}/risks');

@@ -45,7 +45,12 @@ function DeckButton({ variant, onPress }: DeckButtonProps): ReactElement {
   const sizeStyle = { width: size, height: size, marginVertical: (fullSize - size) / 2 };
 
   return (
-    <Touchable aria-label={label} disabled={!onPress} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      disabled={!onPress}
+      onPress={onPress}
+      style={[styles.button, variant === 'undo' && styles.undoButton]}
+    >
       <View style={[styles.disc, styles[variant], sizeStyle]}>
         <Icon name={icon} size={Math.round(size * ICON_SIZE_RATIO)} color={iconColor} />
       </View>
@@ -63,7 +68,8 @@ function DeckButton({ variant, onPress }: DeckButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
-  button: { alignItems: 'center', gap: spacing.xs, width: 106 },
+  button: { alignItems: 'center', gap: spacing.xs, width: 120 },
+  undoButton: { width: 80 },
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   notRelevant: { borderWidth: 1, borderColor: colors.inputBorder, backgroundColor: colors.panel },
   undo: { backgroundColor: colors.card },

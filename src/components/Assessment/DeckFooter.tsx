@@ -18,12 +18,14 @@ export function DeckFooter({ assessment }: { assessment: Assessment }): ReactEle
           label="Add a risk of your own"
           icon="plus-circle"
           variant="text"
+          maxFontScale="compact"
           onPress={openAddRisk}
         />
       ) : (
         <Button
           label="Check your answers"
           icon="list"
+          maxFontScale="compact"
           onPress={openSummary}
           style={styles.summaryButton}
         />

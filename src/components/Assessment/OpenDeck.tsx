@@ -56,6 +56,7 @@ export function OpenDeck({ assessment, isSheetOpen, onMarkRelevant }: OpenDeckPr
             label="Start from my last answers"
             icon="copy"
             variant={isShortScreen ? 'text' : 'outline'}
+            maxFontScale="compact"
             onPress={copyPreviousResponses}
             style={styles.copyButton}
           />

@@ -64,7 +64,11 @@ export function RatingScale({
                 isSelected && styles.selected,
               ]}
             >
-              <AppText variant="heading" color={isSelected ? 'onFill' : 'text'}>
+              <AppText
+                variant="heading"
+                color={isSelected ? 'onFill' : 'text'}
+                style={styles.levelValue}
+              >
                 {level.value}
               </AppText>
               <View style={styles.levelLabel}>
@@ -112,6 +116,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.primary },
+  levelValue: { fontVariant: ['tabular-nums'] },
   levelLabel: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   levelText: { letterSpacing: -0.3 },
   definition: { marginBottom: -spacing.sm },
