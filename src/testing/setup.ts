@@ -20,6 +20,9 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+// The test renderer has no native views, and scrollable components warn without a view tag.
+jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+
 setUpTests();
 configure({ asyncUtilTimeout: 5_000 });
 
