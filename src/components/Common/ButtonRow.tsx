@@ -14,5 +14,6 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  // With `maxWidth: '100%'`, a rounding error in Yoga stops some buttons from growing at all.
+  cell: { flexGrow: 1, flexShrink: 1 },
 });
