@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ConfirmationProvider } from './components/Common/ConfirmationProvider';
 import { NoticeSnackbar } from './components/Common/NoticeSnackbar';
+import { OverlayBackground } from './components/Common/OverlayBackground';
 import { AppNavigation } from './navigation/AppNavigation';
 
 interface AppShellProps {
@@ -19,13 +20,15 @@ export function AppShell({ initialNavigationState }: AppShellProps): ReactElemen
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          {/* With a `theme` prop, Paper would ignore the reduced-motion setting. */}
+        {/* Preloading can flash the iOS keyboard over the splash. */}
+        <KeyboardProvider preload={false}>
           <PaperProvider>
             <StatusBar style="light" />
             <ConfirmationProvider>
-              <AppNavigation initialState={initialNavigationState} />
-              <NoticeSnackbar />
+              <OverlayBackground>
+                <AppNavigation initialState={initialNavigationState} />
+                <NoticeSnackbar />
+              </OverlayBackground>
             </ConfirmationProvider>
           </PaperProvider>
         </KeyboardProvider>

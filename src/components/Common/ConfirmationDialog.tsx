@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useModalOverlay } from './OverlayBackground';
 import { colors, radii, spacing } from '../../theme';
 
 const DIALOG_THEME = { colors: { backdrop: colors.backdrop } };
+const MAX_WINDOW_HEIGHT_RATIO = 0.85;
 
 export interface Confirmation {
   title: string;
@@ -28,8 +30,17 @@ export function ConfirmationDialog({
   isDestructive = false,
   onAnswer,
 }: ConfirmationDialogProps): ReactElement {
+  // Not a percentage: on iOS, Paper would apply it relative to the dialog's own height.
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
+  useModalOverlay(title);
+
   return (
-    <Dialog visible theme={DIALOG_THEME} onDismiss={() => onAnswer(false)} style={styles.dialog}>
+    <Dialog
+      visible
+      theme={DIALOG_THEME}
+      onDismiss={() => onAnswer(false)}
+      style={[styles.dialog, { maxHeight }]}
+    >
       <ScrollView role="alertdialog" aria-modal aria-label={title} style={styles.scrollView}>
         <View style={styles.content}>
           <AppText role="heading" variant="heading" align="center">
@@ -53,7 +64,6 @@ export function ConfirmationDialog({
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
     borderWidth: 1,
     borderColor: colors.raisedCard,
     borderRadius: radii.sheet,

@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog, type Confirmation } from './ConfirmationDialog';
 
@@ -29,9 +29,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <View aria-hidden={request !== null} collapsable={false} style={styles.content}>
-        {children}
-      </View>
+      {children}
       {request && (
         <ConfirmationDialog
           {...request.confirmation}
@@ -51,7 +49,3 @@ export function useConfirmation(): RequestConfirmation {
   if (!requestConfirmation) throw new Error('useConfirmation requires a ConfirmationProvider');
   return requestConfirmation;
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useAnnouncement } from './useAnnouncement';
+import { usePaperMotionTheme } from './usePaperMotionTheme';
 import { useCurrentNotice } from '../../hooks/notices';
 import { colors, radii, sizes, spacing } from '../../theme';
 
@@ -17,6 +18,7 @@ const FOOTER_HEIGHT = sizes.control + spacing.xl;
 export function NoticeSnackbar(): ReactElement | null {
   const { notice, dismissNotice } = useCurrentNotice();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const theme = usePaperMotionTheme();
   useAnnouncement(notice?.message);
   if (!notice) return null;
 
@@ -25,6 +27,7 @@ export function NoticeSnackbar(): ReactElement | null {
     <Snackbar
       key={notice.id}
       visible
+      theme={theme}
       duration={DURATIONS_MS[notice.kind]}
       onDismiss={dismissNotice}
       accessibilityLiveRegion="none"

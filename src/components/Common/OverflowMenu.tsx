@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { useModalOverlay } from './OverlayBackground';
 import { Touchable } from './Touchable';
 import { useBackHandler } from './useBackHandler';
+import { usePaperMotionTheme } from './usePaperMotionTheme';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 const ANCHOR_ICONS = {
@@ -32,13 +35,19 @@ interface OverflowMenuProps {
 export function OverflowMenu({ label, placement, items }: OverflowMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
+  function openMenu(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <View>
-      <IconButton {...ANCHOR_ICONS[placement]} label={label} onPress={() => setIsOpen(true)} />
+      <IconButton {...ANCHOR_ICONS[placement]} label={label} onPress={openMenu} />
       {/* Mounted only while open: every Paper Menu subscribes to the keyboard and animates. */}
       {isOpen && (
         <View style={styles.anchorFrame}>
           <OpenMenu
+            label={label}
             items={items.filter((item) => item !== false)}
             onClose={() => setIsOpen(false)}
           />
@@ -49,20 +58,27 @@ export function OverflowMenu({ label, placement, items }: OverflowMenuProps): Re
 }
 
 interface OpenMenuProps {
+  label: string;
   items: readonly MenuItem[];
   onClose: () => void;
 }
 
-function OpenMenu({ items, onClose }: OpenMenuProps): ReactElement {
+function OpenMenu({ label: menuLabel, items, onClose }: OpenMenuProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const theme = usePaperMotionTheme();
+  useModalOverlay(`${menuLabel}, menu`);
   // Paper's own handler lets Back through to the navigator.
   useBackHandler(onClose);
 
   return (
     <Menu
       visible
+      theme={theme}
       anchor={<View style={styles.anchor} />}
       statusBarHeight={0}
       onDismiss={onClose}
+      // Paper fits the menu to the window, which extends under Android's navigation buttons.
+      style={{ paddingBottom: insets.bottom }}
       contentStyle={styles.menu}
     >
       <View role="menu">
