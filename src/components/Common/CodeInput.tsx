@@ -44,7 +44,8 @@ export function CodeInput({
         aria-label={label}
         value={value}
         autoCorrect={false}
-        caretHidden
+        // `caretHidden` would also remove the Paste menu on Android.
+        selectionColor={colors.transparent}
         keyboardAppearance="dark"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -15,12 +15,11 @@ import { useRequestSignInCode, useSignIn } from '../../hooks/session';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
-/** Digits typed or pasted after a complete code start a new one. */
+/** Typed or pasted digits that do not fit after `previousCode` start a new code. */
 function parseCode(text: string, previousCode: string): string {
   const digits = text.normalize('NFKC').replace(/\D/g, '');
-  const isNewCode =
-    previousCode.length === SIGN_IN_CODE_LENGTH && digits.length > SIGN_IN_CODE_LENGTH;
-  return digits.slice(isNewCode ? SIGN_IN_CODE_LENGTH : 0).slice(0, SIGN_IN_CODE_LENGTH);
+  const startIndex = digits.length > SIGN_IN_CODE_LENGTH ? previousCode.length : 0;
+  return digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH);
 }
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactElement {

@@ -67,6 +67,21 @@ test('a pasted code may contain spaces', async () => {
   expect(api.getBodies('POST /auth/verify')).toEqual([{ email, code: '482913' }]);
 });
 
+test('a pasted code replaces the digits typed so far', async () => {
+  const api = await renderVerifyCode();
+  await fillInput('Sign-in code', '48');
+
+  await fillInput('Sign-in code', '48482913');
+
+  expect(api.getBodies('POST /auth/verify')).toEqual([{ email, code: '482913' }]);
+});
+
+test('the code input keeps its caret, without which Android offers no Paste', async () => {
+  await renderVerifyCode();
+
+  expect(screen.getByLabelText('Sign-in code')).not.toHaveProp('caretHidden', true);
+});
+
 test('a wrong code shows "Code not valid"', async () => {
   await renderVerifyCode();
 
