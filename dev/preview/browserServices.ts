@@ -31,5 +31,7 @@ export const browserServices: DeviceServices = {
   shareText: showSharedText,
   shareFile: downloadFile,
   pickFile,
+  // The browser makes no copies.
+  deleteTemporaryFiles: async () => {},
   DatePicker: BrowserDatePicker,
 };

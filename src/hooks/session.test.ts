@@ -120,6 +120,19 @@ describe('signing out', () => {
     expect(await services.secureStorage.getItem('riskdeck.session.v1')).toBeNull();
   });
 
+  test('deletes exported and imported files', async () => {
+    const { services, runAction } = await renderSession();
+    await runAction(({ signOut }) => signOut.mutate());
+    expect(services.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+  });
+
+  test('succeeds even if a file cannot be deleted', async () => {
+    const { services, result, runAction } = await renderSession();
+    services.deleteTemporaryFiles.mockRejectedValue(new Error('Unable to delete'));
+    await runAction(({ signOut }) => signOut.mutate());
+    expect(result.current.user).toBeNull();
+  });
+
   test('during a flush sends and stores nothing more, also under the next account', async () => {
     const { api, runAction, signInAs } = await renderSessionWithCachedReview();
     const releaseReply = api.holdNextReply(PUT_RESPONSES);

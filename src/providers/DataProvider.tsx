@@ -16,7 +16,7 @@ interface DataProviderProps extends ServerOptions {
 
 function createDataLayer(services: DeviceServices, server: ServerOptions): DataLayer {
   const notices = createNoticeStore();
-  const sessionStore = createSessionStore(services.secureStorage, server, notices);
+  const sessionStore = createSessionStore(services, server, notices);
   return { services, notices, sessionStore };
 }
 

@@ -32,6 +32,8 @@ export interface DeviceServices {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+  /** Deletes the copies that `shareFile` and `pickFile` left on the phone. */
+  deleteTemporaryFiles: () => Promise<void>;
   /** Shows the platform's calendar while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

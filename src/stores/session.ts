@@ -6,7 +6,7 @@ import { createAccount, type Account, type ServerOptions } from './account';
 import type { NoticeStore } from './notices';
 import { fetchCurrentUser } from '../api/accounts';
 import type { SignInResult, User } from '../api/types';
-import type { SecureStorage } from '../services/types';
+import type { DeviceServices } from '../services/types';
 
 // Secure storage keys allow only letters, digits, ".", "-" and "_".
 export const SESSION_STORAGE_KEY = 'riskdeck.session.v1';
@@ -25,13 +25,13 @@ export interface SessionStore extends StoreApi<SessionState> {
   /** Restores the stored session without waiting for the network. Returns the stop function. */
   start: () => () => void;
   signIn: (session: SignInResult) => Promise<void>;
-  /** Deletes the queue and cache of `account` from the phone, and ends its session there. */
+  /** Deletes the queue, cache and files of `account` from the phone, and ends its session there. */
   signOut: (account: Account) => Promise<void>;
   updateUser: (user: User) => Promise<void>;
 }
 
 export function createSessionStore(
-  secureStorage: SecureStorage,
+  { secureStorage, deleteTemporaryFiles }: DeviceServices,
   server: ServerOptions,
   notices: NoticeStore,
 ): SessionStore {
@@ -121,6 +121,8 @@ export function createSessionStore(
   async function signOut(account: Account): Promise<void> {
     account.stop();
     await Promise.all([account.queue.clear(), account.persister.clear()]);
+    // A failure must not keep the user signed in. The system also purges these files.
+    await deleteTemporaryFiles().catch(noop);
     if (store.getState().account === account) await closeSession();
   }
 

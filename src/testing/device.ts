@@ -25,6 +25,7 @@ export function createMockServices(user?: User) {
     shareText: jest.fn(async (_message: string) => {}),
     shareFile: jest.fn(async (_file: SharedFile) => {}),
     pickFile: jest.fn(async (): Promise<PickedFile | null> => null),
+    deleteTemporaryFiles: jest.fn(async () => {}),
     DatePicker: jest.fn((_props: DatePickerProps) => null),
   } satisfies DeviceServices;
 }
