@@ -41,8 +41,6 @@ export async function previewImport(
 
   return client.request('POST', '/libraries/import', {
     data: formData,
-    // Android sends a FormData body only with a multipart content type.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
   });
 }
