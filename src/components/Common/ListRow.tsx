@@ -4,10 +4,11 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { spacing, type ColorName } from '../../theme';
+import { spacing, type ColorName, type TextVariant } from '../../theme';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
+  titleVariant?: TextVariant;
   subtitle?: string;
   subtitleColor?: ColorName;
   leading?: ReactNode;
@@ -16,10 +17,13 @@ interface ListRowProps extends AccessibilityProps {
   onPress?: () => void;
   /** A control beside the row. It sits outside the pressable area so screen readers reach it. */
   action?: ReactNode;
+  /** Badges and labels on a line below the title, which then keeps the full width. */
+  children?: ReactNode;
 }
 
 export function ListRow({
   title,
+  titleVariant = 'bodyStrong',
   subtitle,
   subtitleColor = 'secondaryText',
   leading,
@@ -27,6 +31,7 @@ export function ListRow({
   hasChevron = false,
   onPress,
   action,
+  children,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const contentStyle = [styles.content, Boolean(action) && styles.contentBesideAction];
@@ -34,12 +39,13 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant={titleVariant}>{title}</AppText>
         {Boolean(subtitle) && (
           <AppText variant="secondary" color={subtitleColor}>
             {subtitle}
           </AppText>
         )}
+        {children && <View style={styles.details}>{children}</View>}
       </View>
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="secondaryText" />}
@@ -75,5 +81,12 @@ const styles = StyleSheet.create({
   },
   contentBesideAction: { paddingRight: 0 },
   text: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
   action: { paddingRight: spacing.xs },
 });
