@@ -10,6 +10,7 @@ import {
 } from '../support';
 import {
   answerDialog,
+  chooseMemberMenuItem,
   chooseReviewMenuItem,
   getVisibleText,
   openReview,
@@ -32,9 +33,20 @@ test('review detail for its owner', async ({ openApp }) => {
   await expect(page.getByText('Your answers')).toBeVisible();
   await captureScreen(page, 'review');
 
-  await page.getByRole('button', { name: 'Start next round' }).tap();
-  await captureScreen(page, 'review-next-round');
-  await answerDialog(page, 'Cancel');
+  const restoreRoute = await failRoute(page, 'GET /rounds/{round_id}/members');
+  await page.getByRole('button', { name: 'Previous round' }).tap();
+  await expect(page.getByText('Tap to try again.')).toBeVisible();
+  await captureScreen(page, 'review-past-round-error');
+
+  restoreRoute();
+  await page.getByText('Tap to try again.').tap();
+  await expect(page.getByText('9 members')).toBeVisible();
+  await captureScreen(page, 'review-past-round');
+  await page.getByRole('button', { name: 'Next round', exact: true }).tap();
+
+  for (const member of team.members.slice(0, 4)) await team.submitAnswers(member, [[3, 4]]);
+  await expect(getVisibleText(page, 'You’ve submitted')).toBeVisible();
+  await captureScreen(page, 'review-complete');
 
   await team.closeRound();
   await expect(page.getByRole('button', { name: 'Reopen round' })).toBeVisible();
@@ -43,6 +55,28 @@ test('review detail for its owner', async ({ openApp }) => {
   await team.archiveReview();
   await expect(page.getByText('This review is archived')).toBeVisible();
   await captureScreen(page, 'review-archived');
+});
+
+test('the owner’s confirmations', async ({ openApp }) => {
+  const team = await createTeam();
+  await team.submitAnswers(team.owner, []);
+  const page = await openApp(team.owner);
+  await openReview(page);
+
+  const dialogOpeners = {
+    close: () => page.getByRole('button', { name: 'Close round' }).tap(),
+    'next-round': () => page.getByRole('button', { name: 'Start next round' }).tap(),
+    remind: () => page.getByRole('button', { name: 'Remind 2' }).tap(),
+    reopen: () => chooseReviewMenuItem(page, 'Reopen round'),
+    'reset-code': () => chooseReviewMenuItem(page, 'Reset join code'),
+    archive: () => chooseReviewMenuItem(page, 'Archive review'),
+    remove: () => chooseMemberMenuItem(page, 'Priya Nair', 'Remove from review'),
+  };
+  for (const [name, openDialog] of Object.entries(dialogOpeners)) {
+    await openDialog();
+    await captureScreen(page, `review-dialog-${name}`);
+    await answerDialog(page, 'Cancel');
+  }
 });
 
 test('review detail with an overdue round', async ({ openApp }) => {
@@ -57,8 +91,9 @@ test('review detail with an overdue round', async ({ openApp }) => {
   await goOffline(page);
   await captureScreen(page, 'review-offline');
 
-  await page.getByRole('button', { name: 'Review options' }).tap();
-  await captureScreen(page, 'review-menu');
+  await captureScreen(page, 'review-menu', () =>
+    page.getByRole('button', { name: 'Review options' }).tap(),
+  );
 });
 
 test('review detail with the longest text', async ({ openApp }) => {
@@ -71,6 +106,10 @@ test('review detail with the longest text', async ({ openApp }) => {
   await openReview(page, title);
   await expect(page.getByText('Your answers')).toBeVisible();
   await captureScreen(page, 'review-long-text');
+
+  await chooseReviewMenuItem(page, 'Leave review');
+  await captureScreen(page, 'review-dialog-leave');
+  await answerDialog(page, 'Cancel');
 
   await team.leaveReview(team.participant);
   await expect(page.getByText('No longer available')).toBeVisible();
@@ -89,31 +128,4 @@ test('review detail that is not cached', async ({ openApp }) => {
   releaseRoute();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'review-error');
-});
-
-test('risks of a review', async ({ openApp }) => {
-  const team = await createTeam({ memberCount: 1 });
-  await team.retireRisk('Supplier fails');
-  await team.closeRound();
-  await team.startNextRound();
-  await team.retireRisk('Key person leaves');
-  const page = await openApp(team.owner);
-  await openReview(page);
-  await chooseReviewMenuItem(page, 'Risks');
-  await expect(page.getByText('Retired earlier')).toBeVisible();
-  await captureScreen(page, 'review-risks');
-
-  await page.getByRole('button', { name: 'Search risks' }).tap();
-  await page.getByRole('textbox', { name: 'Search risks' }).fill('flood');
-  await captureScreen(page, 'review-risks-search-empty');
-});
-
-test('1,000 risks for a participant', async ({ openApp }) => {
-  const risks = Array.from({ length: 1000 }, (_, index) => `Power fails at site ${index + 1}`);
-  const team = await createTeam({ memberCount: 2, risks });
-  const page = await openApp(team.participant);
-  await openReview(page);
-  await chooseReviewMenuItem(page, 'Risks');
-  await expect(getVisibleText(page, '1,000 risks in round 1')).toBeVisible();
-  await captureScreen(page, 'review-risks-1000');
 });

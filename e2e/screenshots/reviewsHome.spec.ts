@@ -10,7 +10,12 @@ import {
   test,
   type TestUser,
 } from '../support';
-import { getReviewCard, restartAfterDays, restartWithoutCache } from '../support/reviewScreens';
+import {
+  answerDialog,
+  getReviewCard,
+  restartAfterDays,
+  restartWithoutCache,
+} from '../support/reviewScreens';
 
 async function createClosedTopicReview(owner: TestUser) {
   const team = await createTeam({
@@ -114,6 +119,11 @@ test('home with an invitation and an archived review', async ({ openApp }) => {
   const page = await openApp(user);
   await expect(page.getByText('3 cards to go')).toBeVisible();
   await captureScreen(page, 'home-invitation');
-  await getReviewCard(page, 'Ransomware readiness').scrollIntoViewIfNeeded();
+
+  await page.getByRole('button', { name: 'Decline' }).tap();
+  await captureScreen(page, 'home-decline');
+
+  await answerDialog(page, 'Decline');
+  await expect(page.getByText('Invitations')).toBeHidden();
   await captureScreen(page, 'home-archived');
 });

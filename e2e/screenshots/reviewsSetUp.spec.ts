@@ -1,19 +1,5 @@
-import {
-  captureScreen,
-  createEmailAddress,
-  createTeam,
-  createUser,
-  expect,
-  goOffline,
-  test,
-} from '../support';
-import {
-  chooseReviewMenuItem,
-  getVisibleText,
-  openInvite,
-  openReview,
-  sendInvites,
-} from '../support/reviewScreens';
+import { captureScreen, createTeam, createUser, expect, goOffline, test } from '../support';
+import { chooseReviewMenuItem, openReview } from '../support/reviewScreens';
 
 test('new review', async ({ openApp }) => {
   const page = await openApp(await createUser());
@@ -51,37 +37,14 @@ test('edit review', async ({ openApp }) => {
   await chooseReviewMenuItem(page, 'Edit review');
   await page.getByRole('checkbox', { name: /only facilitating/ }).tap();
   await captureScreen(page, 'edit-review');
-});
 
-test('invite', async ({ openApp }) => {
-  const team = await createTeam({ memberCount: 2 });
-  await team.submitAnswers(team.owner, []);
-  await team.sendInvites(['mei@example.com', 'jonas@refused.example.com']);
-  const page = await openApp(team.owner);
-  await openInvite(page);
-  await expect(getVisibleText(page, 'Email not sent')).toBeVisible();
-  await captureScreen(page, 'invite');
+  await page.getByRole('textbox', { name: 'Title' }).fill(description.repeat(2));
+  await page.getByRole('textbox', { name: 'Description' }).fill(description.repeat(9));
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await captureScreen(page, 'edit-review-invalid');
 
-  await sendInvites(page, 'elena@example, omar.example.com');
-  await captureScreen(page, 'invite-invalid');
-
-  await goOffline(page);
-  await sendInvites(page, 'elena@example.com');
-  await captureScreen(page, 'invite-offline');
-
-  await page.getByRole('button', { name: 'Enlarge the QR code' }).tap();
-  await captureScreen(page, 'invite-qr-code');
-});
-
-test('invite with 200 members', async ({ openApp }) => {
-  const team = await createTeam({ memberCount: 2 });
-  await team.sendInvites(Array.from({ length: 198 }, () => createEmailAddress('colleague')));
-  const page = await openApp(team.participant);
-  await openReview(page);
-  await captureScreen(page, 'review-200-members');
-  await page.getByRole('button', { name: 'Invite' }).tap();
-  await expect(page.getByText('This review is full')).toBeVisible();
-  await captureScreen(page, 'invite-200-members');
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await captureScreen(page, 'edit-review-discard');
 });
 
 test('join with code', async ({ openApp }) => {
@@ -94,4 +57,9 @@ test('join with code', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Join', exact: true }).tap();
   await expect(page.getByText('No review found')).toBeVisible();
   await captureScreen(page, 'join-not-found');
+
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Join', exact: true }).tap();
+  await expect(page.getByText(/^No connection/)).toBeVisible();
+  await captureScreen(page, 'join-offline');
 });

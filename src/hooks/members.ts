@@ -6,8 +6,8 @@ import { useReviewResultHandler } from './reviews';
 import { fetchRoundMembers, joinReview, leaveReview, removeMember } from '../api/members';
 import type { Member, Review } from '../api/types';
 import { getReviewQuery } from '../stores/cache/offlineQueries';
-import { queryKeys } from '../stores/cache/queryKeys';
-import { removeListItem } from '../stores/cache/queryUpdates';
+import { getKeyPrefix, queryKeys } from '../stores/cache/queryKeys';
+import { invalidateKeys, removeListItem } from '../stores/cache/queryUpdates';
 
 function selectMembers(review: Review): Member[] {
   return review.members;
@@ -45,9 +45,11 @@ export function useLeaveReview(reviewId: string): Mutation {
 
 /** Removes a member, or withdraws an invitation. */
 export function useRemoveMember(reviewId: string, memberId: string): Mutation<void, Review> {
-  const { client } = useAccount();
+  const { client, queryClient } = useAccount();
   return useMutation({
     mutationFn: () => removeMember(client, reviewId, memberId),
     onSuccess: useReviewResultHandler(),
+    // The returned review holds only the current round's members.
+    onSettled: () => invalidateKeys(queryClient, [getKeyPrefix('members')]),
   });
 }

@@ -81,6 +81,10 @@ export function GroupedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.lg },
-  heading: { justifyContent: 'flex-end', minHeight: sizes.touchTarget + spacing.xs },
+  heading: {
+    justifyContent: 'flex-end',
+    minHeight: sizes.touchTarget + spacing.xs,
+    paddingTop: spacing.sm,
+  },
   footer: { paddingTop: spacing.lg },
 });

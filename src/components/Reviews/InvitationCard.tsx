@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getDeclineConfirmation } from './confirmations';
 import { formatPastDate } from './reviewDates';
 import { REVIEW_TYPES } from './reviewLabels';
+import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Invitation } from '../../api/types';
 import { useAcceptInvitation, useDeclineInvitation } from '../../hooks/invitations';
 import type { RootNavigation } from '../../navigation/types';
@@ -13,29 +15,20 @@ import { Avatar } from '../Common/Avatar';
 import { Button } from '../Common/Button';
 import { ButtonRow } from '../Common/ButtonRow';
 import { Card } from '../Common/Card';
-import { useConfirmation } from '../Common/ConfirmationProvider';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
   const { id, reviewTitle, reviewType, inviterName, invitedAt } = invitation;
   const navigation = useNavigation<RootNavigation>();
-  const requestConfirmation = useConfirmation();
   const acceptInvitation = useAcceptInvitation(id);
-  const declineInvitation = useDeclineInvitation(id);
+  const declineInvitation = useConfirmedMutation(
+    useDeclineInvitation(id),
+    getDeclineConfirmation(reviewTitle),
+  );
 
   async function handleAccept(): Promise<void> {
     // Accepting unmounts this card, and `mutate` would then skip its `onSuccess`.
     const review = await acceptInvitation.mutateAsync().catch(() => null);
     if (review) navigation.navigate('ReviewDetail', { reviewId: review.id });
-  }
-
-  async function handleDecline(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Decline this invitation?',
-      message: `You can still join “${reviewTitle}” later with its join code.`,
-      confirmLabel: 'Decline',
-      isDestructive: true,
-    });
-    if (isConfirmed) declineInvitation.mutate();
   }
 
   return (
@@ -60,7 +53,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
           variant="outline"
           isLoading={declineInvitation.isPending}
           isDisabled={acceptInvitation.isPending}
-          onPress={handleDecline}
+          onPress={declineInvitation.requestRun}
         />
         <Button
           label="Accept"

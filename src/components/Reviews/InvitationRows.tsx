@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { getWithdrawalConfirmation } from './confirmations';
 import { formatPastDate } from './reviewDates';
 import { SavingSpinner } from './SavingSpinner';
-import { StackedRow } from './StackedRow';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Member, Review } from '../../api/types';
 import { useResendInvite } from '../../hooks/invitations';
@@ -15,6 +14,7 @@ import { formatCount } from '../../utils/text';
 import { AppText } from '../Common/AppText';
 import { Badge } from '../Common/Badge';
 import { Icon } from '../Common/Icon';
+import { ListRow } from '../Common/ListRow';
 import { OverflowMenu } from '../Common/OverflowMenu';
 
 const ICON_DISC_SIZE = 36;
@@ -93,7 +93,7 @@ export function InvitationRow({ review, member, email }: InvitationRowProps): Re
   );
 
   return (
-    <StackedRow
+    <ListRow
       leading={<InvitationIcon hasFailed={hasFailed} />}
       title={email}
       titleVariant="secondaryStrong"
@@ -105,16 +105,16 @@ export function InvitationRow({ review, member, email }: InvitationRowProps): Re
       ) : (
         <InvitedStatus detail={emailStatus === 'queued' ? 'Sending…' : sentLabel} />
       )}
-    </StackedRow>
+    </ListRow>
   );
 }
 
 /** One row for all the invitations whose address the server withholds from the user. */
 export function OtherInvitationsRow({ count }: { count: number }): ReactElement {
   return (
-    <StackedRow leading={<InvitationIcon />} title={formatCount(count, 'colleague')}>
+    <ListRow leading={<InvitationIcon />} title={formatCount(count, 'colleague')}>
       <InvitedStatus detail="By other members" />
-    </StackedRow>
+    </ListRow>
   );
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getRemovalConfirmation } from './confirmations';
 import { SavingSpinner } from './SavingSpinner';
-import { StackedRow } from './StackedRow';
 import { useConfirmedMutation } from './useConfirmedMutation';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 import type { Member, Review } from '../../api/types';
@@ -74,12 +73,12 @@ export function MemberRow({ review, member, hasMenuColumn }: MemberRowProps): Re
     );
   }
   return (
-    <StackedRow {...rowProps}>
+    <ListRow {...rowProps}>
       <StatusBadge member={member} />
       <AppText variant="secondary" color="secondaryText">
         {roleLabel}
       </AppText>
-    </StackedRow>
+    </ListRow>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CueLabel } from './CueLabel';
 import { ReviewCover } from './ReviewCover';
@@ -18,8 +18,12 @@ import { Icon } from '../Common/Icon';
 import { ProgressBar } from '../Common/ProgressBar';
 import { Touchable } from '../Common/Touchable';
 
+// With large text, the round's badge moves below the title to leave it this much room.
+const MIN_TITLE_WIDTH = 128;
+
 export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const { fontScale } = useWindowDimensions();
   const { currentRound: round, assignedActionCount } = review;
   const cue = getReviewCue(review, useCachedAssessment(review.id, round.id));
   const statusLabel = review.status === 'archived' ? 'Archived' : ROUND_STATUS_LABELS[round.status];
@@ -49,7 +53,10 @@ export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement 
         <ReviewCover review={review} />
         <View style={styles.body}>
           <SplitRow>
-            <AppText variant="heading" style={styles.title}>
+            <AppText
+              variant="heading"
+              style={[styles.fill, { minWidth: MIN_TITLE_WIDTH * fontScale }]}
+            >
               {review.title}
             </AppText>
             <Badge label={roundLabel} />
@@ -76,7 +83,7 @@ export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement 
           style={styles.actions}
         >
           <Icon name="check-square" size={16} color="link" />
-          <AppText variant="secondary" color="softText" style={styles.actionsLabel}>
+          <AppText variant="secondary" color="softText" style={styles.fill}>
             {actionsLabel}
           </AppText>
           <Icon name="chevron-right" size={18} color="secondaryText" />
@@ -89,7 +96,7 @@ export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.card },
   body: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
-  title: { flexShrink: 1 },
+  fill: { flex: 1 },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,5 +107,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.screen,
   },
-  actionsLabel: { flex: 1 },
 });

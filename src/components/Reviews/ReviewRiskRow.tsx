@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { canRetireRisks } from './permissions';
 import { SavingSpinner } from './SavingSpinner';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import type { Review, Risk } from '../../api/types';
 import { useSetRiskRetired } from '../../hooks/reviews';
 import { spacing } from '../../theme';
@@ -20,6 +21,7 @@ interface ReviewRiskRowProps {
 }
 
 export function ReviewRiskRow({ review, risk, isInCurrentDeck }: ReviewRiskRowProps): ReactElement {
+  const isStacked = useIsNarrowScreen();
   const setRiskRetired = useSetRiskRetired(review.id);
   // A recycled row may hold the pending request of another risk.
   const isSaving = setRiskRetired.isPending && setRiskRetired.variables.riskId === risk.id;
@@ -28,8 +30,8 @@ export function ReviewRiskRow({ review, risk, isInCurrentDeck }: ReviewRiskRowPr
   const nextRoundNumber = review.currentRound.number + 1;
 
   return (
-    <View style={styles.row}>
-      <View style={styles.risk}>
+    <View style={!isStacked && styles.row}>
+      <View style={!isStacked && styles.risk}>
         <RiskPreviewRow risk={risk} />
         {isInCurrentDeck && isRetired && (
           <View style={styles.badge}>
@@ -43,7 +45,7 @@ export function ReviewRiskRow({ review, risk, isInCurrentDeck }: ReviewRiskRowPr
         )}
       </View>
       {canRetireRisks(review) && (
-        <View style={styles.button}>
+        <View style={[styles.button, isStacked && styles.stackedButton]}>
           {isSaving ? (
             <SavingSpinner />
           ) : (
@@ -64,4 +66,5 @@ const styles = StyleSheet.create({
   risk: { flex: 1 },
   badge: { alignItems: 'flex-start', paddingLeft: spacing.lg, paddingBottom: spacing.md },
   button: { alignItems: 'flex-end', minWidth: BUTTON_COLUMN_WIDTH, paddingRight: spacing.lg },
+  stackedButton: { marginTop: -spacing.md },
 });

@@ -52,11 +52,23 @@ export function getWithdrawalConfirmation(email: string): Confirmation {
   };
 }
 
+export function getDeclineConfirmation(reviewTitle: string): Confirmation {
+  return {
+    title: 'Decline this invitation?',
+    message: `You can still join “${reviewTitle}” later with its join code.`,
+    confirmLabel: 'Decline',
+    isDestructive: true,
+  };
+}
+
+function describePendingMembers(count: number): string {
+  return `the ${formatCount(count, 'member who has', 'members who have')} not submitted`;
+}
+
 function describeClosing({ memberCount, submittedCount }: Round): string {
   const pendingCount = memberCount - submittedCount;
   if (pendingCount === 0) return 'Its results become final, and nobody can change an answer.';
-  const pendingMembers = formatCount(pendingCount, 'member who has', 'members who have');
-  return `Its results become final, without the ${pendingMembers} not submitted.`;
+  return `Its results become final, without ${describePendingMembers(pendingCount)}.`;
 }
 
 export function getCloseConfirmation(round: Round): Confirmation {
@@ -86,5 +98,13 @@ export function getNextRoundConfirmation(round: Round): Confirmation {
     title: `Start round ${nextNumber}?`,
     message: `${consequence} Members get an email about the new round.`,
     confirmLabel: isOpen ? `Close and start round ${nextNumber}` : `Start round ${nextNumber}`,
+  };
+}
+
+export function getReminderConfirmation(recipientCount: number): Confirmation {
+  return {
+    title: 'Send a reminder?',
+    message: `We’ll email ${describePendingMembers(recipientCount)}. You can do this once a day.`,
+    confirmLabel: 'Send reminder',
   };
 }

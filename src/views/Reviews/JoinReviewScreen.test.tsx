@@ -73,3 +73,14 @@ test('after joining by a link, Back leads to Home and not to the screen that was
 
   expect(screen.getByRole('button', { name: 'New review' })).toBeOnTheScreen();
 });
+
+test('joining by a link asks before discarding a form that was open', async () => {
+  const { api, server } = await renderReviewScreen('EditReview');
+  api.onPost('/reviews/join').reply(200, server.review);
+  await fillInput('Title', 'Q4 Project');
+  await openLink('riskdeck://join/K7M2QX');
+
+  await pressButton('Join');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

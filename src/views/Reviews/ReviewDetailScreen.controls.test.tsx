@@ -124,6 +124,19 @@ test('the removal dialog names the address and says that the member can rejoin',
   );
 });
 
+test('a member who is removed while a past round is selected leaves its list', async () => {
+  const rounds = [createRound({ status: 'closed' }), createRound({ id: 'round-2', number: 2 })];
+  const { api, server } = await renderReview(createOwnedReview({ rounds }));
+  await pressButton('Previous round');
+  await chooseMenuItem('Options for Priya Nair', 'Remove from review');
+  server.review = createReview({ rounds });
+  api.onDelete('/reviews/review-1/members/member-2').reply(200, server.review);
+
+  await pressButton('Remove');
+
+  expect(screen.getByText('1 member')).toBeOnTheScreen();
+});
+
 test('a participant has no menu for other members', async () => {
   await renderReview(createParticipantReview());
 
