@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy import ARRAY, String, bindparam
@@ -11,6 +12,7 @@ from riskdeck.accounts.models import UserSession
 from riskdeck.background_tasks import run_in_background
 from riskdeck.clock import get_current_time
 from riskdeck.database import SessionFactory
+from riskdeck.events.results_throttle import ResultsThrottle
 from riskdeck.events.subscription import Subscription
 from riskdeck.members.models import ReviewMember
 from riskdeck.results.service import get_serialized_results
@@ -48,6 +50,7 @@ class RoundFeed:
         self._has_review_changed = False
         self._results_event = b""
         self._results_version: int | None = None
+        self._throttle = ResultsThrottle(lambda: self.request_refresh(has_review_changed=False))
 
     def request_refresh(self, *, has_review_changed: bool) -> None:
         """Every refresh checks access. Without a change, only new subscriptions get progress."""
@@ -76,7 +79,13 @@ class RoundFeed:
                 self.request_refresh(has_review_changed=has_review_changed)
                 await asyncio.sleep(RETRY_INTERVAL_SECONDS)
             else:
-                await asyncio.sleep(MIN_REFRESH_INTERVAL_SECONDS)
+                await self._wait_for_refresh_interval()
+
+    async def _wait_for_refresh_interval(self) -> None:
+        """Return early for results that have already been delayed."""
+        with suppress(TimeoutError):
+            async with asyncio.timeout(MIN_REFRESH_INTERVAL_SECONDS):
+                await self._throttle.has_delay_ended.wait()
 
     async def _refresh_subscriptions(self, has_review_changed: bool) -> None:
         # A subscription that starts during these queries waits for the next refresh, so that its
@@ -85,10 +94,10 @@ class RoundFeed:
         async with self._session_factory.begin() as session:
             result = await session.exec(ROUND_QUERY, params={"round_id": self._round_id})
             review_round = result.one()
-            if review_round.results_version != self._results_version:
-                serialized_results = await get_serialized_results(session, self._round_id)
-                self._results_event = encode_event("results", serialized_results.decode())
-                self._results_version = review_round.results_version
+            version = review_round.results_version
+            are_results_due = self._throttle.request_sending(version)
+            if are_results_due or any(subscription.is_new for subscription in subscriptions):
+                await self._load_results_event(session, version)
             # Access is read last, so nobody receives a state from after their access ended.
             token_hashes = await find_authorized_tokens(session, self.review_id, subscriptions)
 
@@ -101,7 +110,16 @@ class RoundFeed:
                 continue
             if has_review_changed or subscription.is_new:
                 subscription.send_progress(progress)
-            subscription.send_results(self._results_event, review_round.results_version)
+            if are_results_due or subscription.is_new:
+                subscription.send_results(self._results_event, version)
+        if are_results_due:
+            self._throttle.record_sending(version)
+
+    async def _load_results_event(self, session: AsyncSession, version: int) -> None:
+        if version != self._results_version:
+            serialized_results = await get_serialized_results(session, self._round_id)
+            self._results_event = encode_event("results", serialized_results.decode())
+            self._results_version = version
 
 
 def encode_event(event_type: str, data: str) -> bytes:

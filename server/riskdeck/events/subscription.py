@@ -1,13 +1,8 @@
 import asyncio
-import math
 from collections.abc import AsyncIterator
 from uuid import UUID
 
 from sse_starlette import ServerSentEvent
-
-# Results are a hundred times the size of progress, so a busy round would saturate a phone's link.
-# Those that follow others within this time wait as long again, and only the latest are sent.
-RESULTS_DELAY_SECONDS = 0.5
 
 PING_EVENT = ServerSentEvent(comment="ping").encode()
 
@@ -23,9 +18,6 @@ class Subscription:
         self.token_hash = token_hash
         self._results_version: int | None = None
         self._pending_events: dict[str, bytes] = {}
-        self._latest_results = b""
-        self._results_release_time = -math.inf
-        self._is_release_scheduled = False
         self._is_closed = False
         self._is_ready = asyncio.Event()
 
@@ -40,18 +32,9 @@ class Subscription:
         self._enqueue_event("progress", event)
 
     def send_results(self, event: bytes, version: int) -> None:
-        if version == self._results_version:
-            return
-        self._results_version = version
-        self._latest_results = event
-        if self._is_release_scheduled:
-            return
-        loop = asyncio.get_running_loop()
-        if loop.time() - self._results_release_time < RESULTS_DELAY_SECONDS:
-            self._is_release_scheduled = True
-            loop.call_later(RESULTS_DELAY_SECONDS, self._release_results)
-        else:
-            self._release_results()
+        if version != self._results_version:
+            self._results_version = version
+            self._enqueue_event("results", event)
 
     def close(self) -> None:
         self._is_closed = True
@@ -65,11 +48,6 @@ class Subscription:
             else:
                 self._is_ready.clear()
                 await self._is_ready.wait()
-
-    def _release_results(self) -> None:
-        self._is_release_scheduled = False
-        self._results_release_time = asyncio.get_running_loop().time()
-        self._enqueue_event("results", self._latest_results)
 
     def _enqueue_event(self, event_type: str, event: bytes) -> None:
         self._pending_events[event_type] = event

@@ -3,7 +3,7 @@ import asyncio
 from httpx import AsyncClient
 from sqlalchemy import text
 
-from riskdeck.events import round_feed
+from riskdeck.events import results_throttle, round_feed
 from tests.support.members import get_member_path
 from tests.support.streams import EVENT_TIMEOUT_SECONDS, connect_stream
 
@@ -33,6 +33,19 @@ async def test_idle_stream_keeps_receiving_pings(team, server_url, monkeypatch):
     ):
         comments = (line async for line in response.aiter_lines() if line.startswith(":"))
         assert [await anext(comments), await anext(comments)] == [": ping", ": ping"]
+
+
+async def test_progress_is_sent_while_results_are_delayed(team, open_stream, monkeypatch):
+    monkeypatch.setattr(results_throttle, "RESULTS_DELAY_SECONDS", 3600)
+    stream = await open_stream(team, team.owner)
+    event_types = []
+
+    for title in ("Flood", "Strike"):
+        await team.add_risk(team.owner, title)
+        event_type, _data = await stream.read_event()
+        event_types.append(event_type)
+
+    assert event_types == ["progress", "progress"]
 
 
 async def test_second_stream_starts_with_current_results(team, open_stream, server_url):
