@@ -6,11 +6,11 @@ this order: user, library, review, round, member.
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, Any, TypeVar, cast
 
 from fastapi import Depends, Request
 from pydantic import BaseModel
-from sqlalchemy import URL, event, make_url
+from sqlalchemy import URL, Result, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -82,6 +82,7 @@ async def fetch_models(
     session: AsyncSession, model: type[Model], query: Select[*tuple[Any, ...]], **parameters: object
 ) -> list[Model]:
     """Validate each row as a dict, which takes a third of the time of reading its attributes."""
-    column_names = query.selected_columns.keys()
-    rows = await session.exec(query, params=parameters)
-    return [model.model_validate(dict(zip(column_names, row, strict=True))) for row in rows.all()]
+    # SQLModel's annotation omits the result's `keys`.
+    result = cast(Result[Any], await session.exec(query, params=parameters))
+    column_names = list(result.keys())
+    return [model.model_validate(dict(zip(column_names, row, strict=True))) for row in result.all()]

@@ -4,17 +4,16 @@ from fastapi import APIRouter, Response
 
 from riskdeck.database import DatabaseSession
 from riskdeck.results import service
+from riskdeck.results.dependencies import MemberResults
 from riskdeck.results.schemas import Results, ScoreHistoryEntry
 from riskdeck.reviews.dependencies import MemberReview
 from riskdeck.rounds.deck import get_review_risk
-from riskdeck.rounds.dependencies import MemberRound
 
 router = APIRouter(tags=["results"])
 
 
 @router.get("/rounds/{round_id}/results", response_model=Results)
-async def get_results(session: DatabaseSession, access: MemberRound) -> Response:
-    serialized_results = await service.get_serialized_results(session, access.review_round.id)
+async def get_results(serialized_results: MemberResults) -> Response:
     return Response(serialized_results, media_type="application/json")
 
 

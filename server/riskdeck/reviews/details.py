@@ -3,14 +3,14 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam
+from sqlalchemy.orm import aliased
 from sqlmodel import col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from riskdeck.actions.models import Action
-from riskdeck.database import select_columns
+from riskdeck.database import fetch_models, select_columns
 from riskdeck.errors import ApiError, ErrorCode
 from riskdeck.libraries.models import RiskItem
-from riskdeck.members.enums import MemberRole
 from riskdeck.members.join_codes import build_join_url
 from riskdeck.members.listing import list_members
 from riskdeck.members.models import ReviewMember
@@ -18,7 +18,7 @@ from riskdeck.responses.models import Submission
 from riskdeck.reviews.access import IS_CURRENT_ROUND, REVIEW_NOT_FOUND_DETAIL
 from riskdeck.reviews.enums import ReviewStatus
 from riskdeck.reviews.models import Review
-from riskdeck.reviews.schemas import ReviewDetail, ReviewFields, ReviewSummary
+from riskdeck.reviews.schemas import ReviewDetail, ReviewSummary
 from riskdeck.rounds.models import Round
 from riskdeck.settings import Settings
 
@@ -30,8 +30,23 @@ OPEN_ACTION_COUNT = (
     .where(Action.assignee_id == ReviewMember.id, ~col(Action.is_completed))
     .scalar_subquery()
 )
+# `Round` itself, under the name of the field that it fills.
+CURRENT_ROUND = aliased(Round, Round.metadata.tables["rounds"], name="current_round")
 SUMMARIES_QUERY = (
-    select_columns(Review, Round, ReviewMember.role, HAS_SUBMISSION, OPEN_ACTION_COUNT)
+    select_columns(
+        Review.id,
+        Review.title,
+        Review.type,
+        Review.cadence,
+        Review.status,
+        Review.is_owner_facilitating,
+        Review.created_at,
+        ReviewMember.role,
+        CURRENT_ROUND,
+        Round.extreme_risk_count,
+        HAS_SUBMISSION.label("is_submitted"),
+        OPEN_ACTION_COUNT.label("assigned_action_count"),
+    )
     .join_from(ReviewMember, Review)
     .join(Round, IS_CURRENT_ROUND)
     .where(ReviewMember.user_id == bindparam("user_id"))
@@ -50,16 +65,7 @@ RETIRED_RISK_IDS_QUERY = (
 
 
 async def list_review_summaries(session: AsyncSession, user_id: UUID) -> list[ReviewSummary]:
-    rows = await session.exec(SUMMARIES_QUERY, params={"user_id": user_id})
-    return [
-        ReviewSummary(
-            **vars(build_review_fields(review, current_round, role)),
-            is_submitted=is_submitted,
-            extreme_risk_count=current_round.extreme_risk_count,
-            assigned_action_count=assigned_action_count,
-        )
-        for review, current_round, role, is_submitted, assigned_action_count in rows
-    ]
+    return await fetch_models(session, ReviewSummary, SUMMARIES_QUERY, user_id=user_id)
 
 
 async def get_review_detail(
@@ -76,7 +82,15 @@ async def get_review_detail(
         raise ApiError(ErrorCode.NOT_FOUND, REVIEW_NOT_FOUND_DETAIL)
     retired_risk_ids = await session.exec(RETIRED_RISK_IDS_QUERY, params=parameters)
     return ReviewDetail(
-        **vars(build_review_fields(review, rounds[-1], viewer.role)),
+        id=review.id,
+        title=review.title,
+        type=review.type,
+        cadence=review.cadence,
+        status=review.status,
+        role=viewer.role,
+        is_owner_facilitating=review.is_owner_facilitating,
+        current_round=rounds[-1],
+        created_at=review.created_at,
         description=review.description,
         library_id=review.library_id,
         join_code=review.join_code,
@@ -85,18 +99,4 @@ async def get_review_detail(
         last_submitted_round_id=submitted_ids[-1] if submitted_ids else None,
         members=members,
         retired_risk_ids=list(retired_risk_ids),
-    )
-
-
-def build_review_fields(review: Review, current_round: Round, role: MemberRole) -> ReviewFields:
-    return ReviewFields(
-        id=review.id,
-        title=review.title,
-        type=review.type,
-        cadence=review.cadence,
-        status=review.status,
-        role=role,
-        is_owner_facilitating=review.is_owner_facilitating,
-        current_round=current_round,
-        created_at=review.created_at,
     )

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from fastapi import Depends
 from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlmodel import and_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -17,11 +17,13 @@ from riskdeck.members.models import ReviewMember
 from riskdeck.reviews.access import ensure_owner
 from riskdeck.rounds.models import Round
 
-ACCESS_QUERY = (
-    select(Round, ReviewMember)
-    .join(ReviewMember, col(ReviewMember.review_id) == Round.review_id)
-    .where(Round.id == bindparam("round_id"), ReviewMember.user_id == bindparam("user_id"))
+ROUND_NOT_FOUND_DETAIL = "No round found"
+IS_MEMBER_ROUND = and_(
+    Round.id == bindparam("round_id"),
+    ReviewMember.review_id == Round.review_id,
+    ReviewMember.user_id == bindparam("user_id"),
 )
+ACCESS_QUERY = select(Round, ReviewMember).where(IS_MEMBER_ROUND)
 # PostgreSQL re-reads only the rows that it locks. Locking the member too excludes a caller who
 # was removed while this statement waited for the round.
 LOCKING_ACCESS_QUERY = ACCESS_QUERY.with_for_update(key_share=True, of=[Round, ReviewMember])
@@ -39,7 +41,7 @@ async def load_round_access(
 ) -> RoundAccess:
     row = (await session.exec(query, params={"round_id": round_id, "user_id": user_id})).first()
     if row is None:
-        raise ApiError(ErrorCode.NOT_FOUND, "No round found")
+        raise ApiError(ErrorCode.NOT_FOUND, ROUND_NOT_FOUND_DETAIL)
     review_round, member = row
     return RoundAccess(review_round, member, user_id)
 
