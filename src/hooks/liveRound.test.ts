@@ -124,6 +124,36 @@ test('200 submissions in under 5 seconds cost each phone one request', async () 
   expect(api.getRoutes()).toEqual(['GET /reviews/review-1']);
 });
 
+describe('a burst of progress in a team of 200', () => {
+  async function sendBurst() {
+    const view = await renderLiveRound();
+    view.streams.sendProgress(createRound({ memberCount: 200 }));
+    await advanceTime();
+    for (const submittedCount of [1, 2, 3]) {
+      view.streams.sendProgress(createRound({ submittedCount, memberCount: 200 }));
+      await advanceTime();
+    }
+    return { ...view, getCount: () => view.result.current.review?.currentRound.submittedCount };
+  }
+
+  test('shows only its first event at once', async () => {
+    const { getCount } = await sendBurst();
+    expect(getCount()).toBe(1);
+  });
+
+  test('shows its last event within half a second', async () => {
+    const { getCount } = await sendBurst();
+    await advanceTime(500);
+    expect(getCount()).toBe(3);
+  });
+
+  test('keeps its last event when the screen loses focus', async () => {
+    const { getCount, setScreenFocused } = await sendBurst();
+    await setScreenFocused(false);
+    expect(getCount()).toBe(3);
+  });
+});
+
 test('the stream is open only while its screen is focused', async () => {
   const { streams, setScreenFocused } = await renderLiveRound();
   await setScreenFocused(false);

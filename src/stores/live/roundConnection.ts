@@ -1,5 +1,6 @@
 import { noop } from '@tanstack/react-query';
 
+import { createThrottledHandler } from './throttle';
 import { readRoundStream, type StreamOptions } from '../../api/roundStream';
 import type { Results, Round } from '../../api/types';
 import type { Clients } from '../cache/offlineQueries';
@@ -19,6 +20,8 @@ const POLL_INTERVAL_MS = 15_000;
 // half a second for up to 10 members, 5–10 s for 200.
 const MIN_REFRESH_DELAY_MS = 500;
 const REFRESH_DELAY_PER_MEMBER_MS = 50;
+// A large team can submit faster than a phone renders: with 200 members, it renders twice a second.
+const UPDATE_INTERVAL_PER_MEMBER_MS = 2.5;
 
 export type ConnectionStatus = 'connecting' | 'live' | 'polling';
 
@@ -49,10 +52,24 @@ export function startRoundConnection(
     await prefetchReview({ client, queryClient }, round.reviewId).catch(noop);
   });
 
+  function getMemberCount(): number {
+    const review = queryClient.getQueryData(queryKeys.review(round.reviewId));
+    return review?.currentRound.memberCount ?? 0;
+  }
+
+  const throttleOptions = {
+    getIntervalMs: () => getMemberCount() * UPDATE_INTERVAL_PER_MEMBER_MS,
+    signal,
+  };
+  const storeProgress = createThrottledHandler((updatedRound: Round) => {
+    storeRound(queryClient, updatedRound);
+  }, throttleOptions);
+  const storeResults = createThrottledHandler((results: Results) => {
+    void replaceQueryData(queryClient, queryKeys.results(round.id), results);
+  }, throttleOptions);
+
   function scheduleRefresh(): void {
-    const memberCount =
-      queryClient.getQueryData(queryKeys.review(round.reviewId))?.currentRound.memberCount ?? 0;
-    const delayMs = Math.max(MIN_REFRESH_DELAY_MS, memberCount * REFRESH_DELAY_PER_MEMBER_MS);
+    const delayMs = Math.max(MIN_REFRESH_DELAY_MS, getMemberCount() * REFRESH_DELAY_PER_MEMBER_MS);
     refreshTimer ??= setTimeout(() => {
       refreshTimer = undefined;
       void runRefresh();
@@ -64,12 +81,8 @@ export function startRoundConnection(
     failureCount = 0;
     streamedRound = updatedRound;
     onStatusChange('live');
-    storeRound(queryClient, updatedRound);
+    storeProgress(updatedRound);
     scheduleRefresh();
-  }
-
-  function onResults(results: Results): void {
-    void replaceQueryData(queryClient, queryKeys.results(round.id), results);
   }
 
   async function connect(): Promise<void> {
@@ -78,7 +91,7 @@ export function startRoundConnection(
       roundId: round.id,
       signal,
       onProgress,
-      onResults,
+      onResults: storeResults,
     }).catch(noop);
     streamedRound = undefined;
     if (signal.aborted) return;
