@@ -23,10 +23,11 @@ export function TeamFooter({ roundId, onShare }: TeamFooterProps): ReactElement 
         label="Email me this matrix"
         icon="mail"
         variant="text"
+        maxFontScale="compact"
         isLoading={emailMatrix.isPending}
         onPress={emailMatrix.mutate}
       />
-      <Button label="Share" icon="share" variant="text" onPress={onShare} />
+      <Button label="Share" icon="share" variant="text" maxFontScale="compact" onPress={onShare} />
     </ScreenFooter>
   );
 }

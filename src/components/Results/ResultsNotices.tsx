@@ -53,8 +53,7 @@ interface OwnRatingsNoticeProps {
 }
 
 function describeOwnRatings({ assessment, results }: OwnRatingsNoticeProps): string {
-  const { round, responses, submissionStatus } = assessment;
-  if (responses.size === 0) return 'You have no answers in this round.';
+  const { round, submissionStatus } = assessment;
   if (submissionStatus === 'draft') return 'They are not submitted, so they do not count.';
   if (submissionStatus === 'changed') return 'Your latest changes are not submitted.';
   if (round.status === 'open' && results?.publishedSubmissionCount === 0) {
@@ -64,6 +63,15 @@ function describeOwnRatings({ assessment, results }: OwnRatingsNoticeProps): str
 }
 
 export function OwnRatingsNotice(props: OwnRatingsNoticeProps): ReactElement {
+  if (props.assessment.responses.size === 0) {
+    return (
+      <Callout
+        icon="eye-off"
+        title="No answers in this round"
+        message="Your own ratings show here, only to you."
+      />
+    );
+  }
   return (
     <Callout icon="eye-off" title="Only you can see these" message={describeOwnRatings(props)} />
   );

@@ -34,8 +34,8 @@ export function ResultsOverview({ view, onSelectRound }: ResultsOverviewProps): 
     <View style={!canFilter && styles.withoutFilterBar}>
       <View style={styles.sections}>
         <RoundSelector rounds={review.rounds} selectedRound={round} onSelect={onSelectRound}>
-          <AppText variant="secondary" color="secondaryText">
-            · {formatSubmittedCount(round)}
+          <AppText variant="secondary" color="secondaryText" align="center">
+            {formatSubmittedCount(round)}
           </AppText>
         </RoundSelector>
         <QueuedSubmitNotice roundId={round.id} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RiskEntry, RiskGroup } from './riskEntries';
@@ -39,24 +39,28 @@ export function RiskList({
   onRefresh,
   ref,
 }: RiskListProps): ReactElement {
-  function renderEntry({ item, index }: { item: RiskEntry; index: number }): ReactElement {
-    const isFirst = entries[index - 1]?.group !== item.group;
-    const isLast = entries[index + 1]?.group !== item.group;
-    const groupTitle = isFirst ? GROUP_TITLES[item.group] : null;
+  // With a stable function, a progress event renders the header but no row.
+  const renderEntry = useCallback(
+    ({ item, index }: ListRenderItemInfo<RiskEntry>): ReactElement => {
+      const isFirst = entries[index - 1]?.group !== item.group;
+      const isLast = entries[index + 1]?.group !== item.group;
+      const groupTitle = isFirst ? GROUP_TITLES[item.group] : null;
 
-    return (
-      <>
-        {groupTitle !== null && (
-          <View style={index > 0 && styles.laterGroupHeader}>
-            <SectionHeader title={groupTitle} />
-          </View>
-        )}
-        <ListGroupItem isFirst={isFirst} isLast={isLast}>
-          <RiskRow entry={item} roundNumber={roundNumber} onPress={onSelect} />
-        </ListGroupItem>
-      </>
-    );
-  }
+      return (
+        <>
+          {groupTitle !== null && (
+            <View style={index > 0 && styles.laterGroupHeader}>
+              <SectionHeader title={groupTitle} />
+            </View>
+          )}
+          <ListGroupItem isFirst={isFirst} isLast={isLast}>
+            <RiskRow entry={item} roundNumber={roundNumber} onPress={onSelect} />
+          </ListGroupItem>
+        </>
+      );
+    },
+    [entries, roundNumber, onSelect],
+  );
 
   return (
     <ScreenList

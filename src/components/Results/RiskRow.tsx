@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RiskEntry } from './riskEntries';
 import { RiskTags } from './RiskTags';
 import { describeEntry, getEntryAccessibleName, getRiskTags } from './riskText';
+import { useIsLargeText } from './useIsLargeText';
 import { maxFontScales, sizes, spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
@@ -21,6 +22,7 @@ export const RiskRow = memo(function RiskRow({
   roundNumber,
   onPress,
 }: RiskRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { riskId, title, ranking, teamResult } = entry;
   const description = describeEntry(entry);
   const tags = getRiskTags(teamResult, roundNumber);
@@ -41,7 +43,7 @@ export const RiskRow = memo(function RiskRow({
           {ranking.rank}
         </AppText>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         <AppText variant="bodyStrong">{title}</AppText>
         {description !== '' && (
           <AppText variant={teamResult ? 'caption' : 'secondary'} color="secondaryText">
@@ -62,13 +64,17 @@ export const RiskRow = memo(function RiskRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  unranked: { alignItems: 'center' },
+  unranked: { alignItems: 'center', alignContent: 'center' },
   rank: { minWidth: 21 },
   text: { flex: 1, gap: 2 },
+  // This wraps the score onto its own line.
+  wideText: { minWidth: '80%' },
 });

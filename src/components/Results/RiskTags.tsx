@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeTags, type RiskTag } from './riskText';
+import type { RiskTag } from './riskText';
 import { spacing } from '../../theme';
 import { Badge } from '../Common/Badge';
 
@@ -9,7 +9,7 @@ export function RiskTags({ tags }: { tags: readonly RiskTag[] }): ReactElement |
   if (tags.length === 0) return null;
 
   return (
-    <View accessible role="note" aria-label={describeTags(tags)} style={styles.tags}>
+    <View style={styles.tags}>
       {tags.map(({ label, icon }, index) => (
         <Badge key={index} label={label} icon={icon} />
       ))}

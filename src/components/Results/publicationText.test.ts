@@ -14,7 +14,17 @@ function getNotice(round: Partial<Round>, results = SIX_PUBLISHED) {
 }
 
 test('complete figures need no notice', () => {
-  expect(getNotice({})).toBeNull();
+  expect(getNotice({ memberCount: 6 })).toBeNull();
+});
+
+test('the notice stays while members have yet to submit', () => {
+  expect(getNotice({})?.title).toBe('Includes 6 of 6 submissions');
+});
+
+test('results that arrive before their progress never exceed the total', () => {
+  const notice = getNotice({ submittedCount: 5, unpublishedSubmissionCount: 2 });
+
+  expect(notice?.title).toBe('Includes 6 of 6 submissions');
 });
 
 test('unpublished submissions are counted', () => {
@@ -48,7 +58,7 @@ test('a sole member is told that colleagues can bring results', () => {
 });
 
 test('published results without a score explain the two-rater minimum', () => {
-  expect(getNotice({}, NONE_SCORED)?.message).toBe(
+  expect(getNotice({ memberCount: 3, submittedCount: 3 }, NONE_SCORED)?.message).toBe(
     'A risk gets a score once two people have rated it.',
   );
 });

@@ -30,12 +30,15 @@ export function describeNextUpdate(round: Round, results: Results): string {
     : `${subject} when colleagues submit or the round closes.`;
 }
 
-function describeCoverage(round: Round, { publishedSubmissionCount }: Results): string {
-  if (round.submittedCount === 0) return 'No submissions yet';
-  if (publishedSubmissionCount < round.submittedCount) {
-    return `Includes ${publishedSubmissionCount} of ${formatCount(round.submittedCount, 'submission')}`;
+function describeCoverage(round: Round, results: Results): string {
+  const publishedCount = results.publishedSubmissionCount;
+  // Progress and results arrive separately, so either can be ahead for a moment.
+  const submittedCount = Math.max(round.submittedCount, publishedCount);
+  if (submittedCount === 0) return 'No submissions yet';
+  if (publishedCount === round.submittedCount && round.unpublishedSubmissionCount > 0) {
+    return `Excludes recent changes to ${formatCount(round.unpublishedSubmissionCount, 'submission')}`;
   }
-  return `Excludes recent changes to ${formatCount(round.unpublishedSubmissionCount, 'submission')}`;
+  return `Includes ${publishedCount} of ${formatCount(submittedCount, 'submission')}`;
 }
 
 function getClosedRoundNotice(results: Results): PublicationNotice | null {
@@ -53,7 +56,11 @@ function getClosedRoundNotice(results: Results): PublicationNotice | null {
 export function getPublicationNotice(round: Round, results: Results): PublicationNotice | null {
   if (round.status === 'closed') return getClosedRoundNotice(results);
 
-  if (results.publishedSubmissionCount === 0 || round.unpublishedSubmissionCount > 0) {
+  // The notice stays between batches too. Otherwise the matrix would jump at each update.
+  const isComplete =
+    results.publishedSubmissionCount >= Math.max(1, round.memberCount) &&
+    round.unpublishedSubmissionCount === 0;
+  if (!isComplete) {
     return {
       title: describeCoverage(round, results),
       message: describeNextUpdate(round, results),

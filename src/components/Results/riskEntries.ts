@@ -56,7 +56,12 @@ function createOwnEntry(risk: Risk, group: RiskGroup, ranking: Ranking | null): 
   return { riskId: risk.id, title: risk.title, group, ranking, teamResult: null };
 }
 
-/** Ranks the rated risks by score, then by deck order. The other risks follow, by group. */
+/** Ignores case and locale, as the server does. Titles are unique in a deck. */
+function compareTitles(first: Risk, second: Risk): number {
+  return first.title.toLowerCase() < second.title.toLowerCase() ? -1 : 1;
+}
+
+/** Ranks the rated risks by score, then by title. The other risks follow, by group. */
 export function buildOwnEntries(
   deck: readonly Risk[],
   responses: ReadonlyMap<string, OwnResponse>,
@@ -74,7 +79,7 @@ export function buildOwnEntries(
   }
 
   const rankedEntries = ratings
-    .sort((first, second) => second.score - first.score)
+    .sort((first, second) => second.score - first.score || compareTitles(first.risk, second.risk))
     .map(({ risk, ...rating }, index) =>
       createOwnEntry(risk, 'ranked', { ...rating, rank: index + 1, band: getBand(rating.score) }),
     );

@@ -26,7 +26,7 @@ export function useAssessmentStep(
   const hasCardsLeft = assessment.remainingRisks.length > 0;
   const params = { reviewId: review.id, roundId: assessment.round.id };
   return {
-    label: hasCardsLeft ? 'Start swiping' : 'Check and submit',
+    label: hasCardsLeft ? 'Start swiping' : 'Check your answers',
     icon: hasCardsLeft ? 'layers' : 'send',
     remainingWork: cue.label,
     // Submit leads to a new Results screen, so this one leaves the stack.

@@ -25,11 +25,10 @@ function getAccessibleName({ riskIds, topTitle, topRanking }: DotStack): string 
 }
 
 export function MatrixDot({ stack, onPress }: MatrixDotProps): ReactElement {
-  const { x, y, riskIds, topRanking } = stack;
+  const { x, y, riskIds, topRanking, lastBand } = stack;
   const isStack = riskIds.length > 1;
   const label = isStack ? `×${riskIds.length}` : String(topRanking.rank);
   const fontSize = Math.min(MAX_FONT_SIZE, LABEL_SIZE_BUDGET / label.length);
-  const fillStyle = { backgroundColor: bandColors[topRanking.band] };
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(x, MOVE_ANIMATION) },
@@ -49,8 +48,10 @@ export function MatrixDot({ stack, onPress }: MatrixDotProps): ReactElement {
         onPress={() => onPress(riskIds)}
         style={styles.button}
       >
-        {isStack && <View style={[styles.dot, styles.rearDot, fillStyle]} />}
-        <View style={[styles.dot, fillStyle]}>
+        {isStack && (
+          <View style={[styles.dot, styles.rearDot, { backgroundColor: bandColors[lastBand] }]} />
+        )}
+        <View style={[styles.dot, { backgroundColor: bandColors[topRanking.band] }]}>
           <AppText
             variant="badge"
             color="onFill"

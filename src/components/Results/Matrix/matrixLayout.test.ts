@@ -32,6 +32,17 @@ test('overlapping dots form one stack at the higher-ranked risk', () => {
   expect(stacks).toMatchObject([{ x: 150, y: 125, riskIds: ['risk-1', 'risk-2'] }]);
 });
 
+test('a stack that spans two bands keeps both', () => {
+  const entries = buildTeamEntries([
+    createRiskResult({ meanLikelihood: 3.2, meanImpact: 3.2, band: 'high' }),
+    createRiskResult({ riskId: 'risk-2', meanLikelihood: 3, meanImpact: 3, band: 'medium' }),
+  ]);
+
+  expect(stackDots(entries, PLOT_SIZE)).toMatchObject([
+    { topRanking: { band: 'high' }, lastBand: 'medium' },
+  ]);
+});
+
 test('a risk without a score has no dot', () => {
   expect(stackDots(buildTeamEntries([createUnratedRiskResult()]), PLOT_SIZE)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import type { RiskBand } from '../../../api/types';
 import type { Ranking, RiskEntry } from '../riskEntries';
 
 export const RATINGS = [1, 2, 3, 4, 5] as const;
@@ -18,6 +19,8 @@ export interface DotStack extends Point {
   topRiskId: string;
   topTitle: string;
   topRanking: Ranking;
+  /** The band of the lowest-ranked risk. A stack can span two bands. */
+  lastBand: RiskBand;
   riskIds: string[];
 }
 
@@ -46,12 +49,14 @@ export function stackDots(entries: readonly RiskEntry[], plotSize: PlotSize): Do
     const overlappingStack = stacks.find((stack) => areDotsOverlapping(stack, point));
     if (overlappingStack) {
       overlappingStack.riskIds.push(riskId);
+      overlappingStack.lastBand = ranking.band;
     } else {
       stacks.push({
         ...point,
         topRiskId: riskId,
         topTitle: title,
         topRanking: ranking,
+        lastBand: ranking.band,
         riskIds: [riskId],
       });
     }

@@ -6,7 +6,8 @@ import { AppText } from '../../Common/AppText';
 import { ScoreBadge } from '../../Common/ScoreBadge';
 import type { RiskEntry } from '../riskEntries';
 import { RiskTags } from '../RiskTags';
-import { describeEntry, getRiskTags } from '../riskText';
+import { describeEntry, describeTags, getRiskTags } from '../riskText';
+import { useIsLargeText } from '../useIsLargeText';
 
 interface RiskHeadingProps {
   entry: RiskEntry;
@@ -21,6 +22,7 @@ export function RiskHeading({
   roundNumber,
   isRetired,
 }: RiskHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { title, ranking, teamResult } = entry;
   const description = describeEntry(entry);
   const tags = getRiskTags(teamResult, roundNumber);
@@ -29,8 +31,12 @@ export function RiskHeading({
 
   return (
     <View style={styles.heading}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="heading" style={styles.title}>
+      <View style={[styles.titleAndScore, !isLargeText && styles.sideBySide]}>
+        <AppText
+          role="heading"
+          variant="heading"
+          style={[styles.title, !isLargeText && styles.titleBesideScore]}
+        >
           {title}
         </AppText>
         {ranking && <ScoreBadge score={ranking.score} band={ranking.band} />}
@@ -40,13 +46,19 @@ export function RiskHeading({
           {teamResult ? description : `Your rating: ${description}`}
         </AppText>
       )}
-      <RiskTags tags={tags} />
+      {tags.length > 0 && (
+        <View accessible role="note" aria-label={describeTags(tags)}>
+          <RiskTags tags={tags} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  title: { flex: 1, fontSize: 20, lineHeight: 26 },
+  titleAndScore: { alignItems: 'flex-start', gap: spacing.md },
+  sideBySide: { flexDirection: 'row' },
+  title: { fontSize: 20, lineHeight: 26 },
+  titleBesideScore: { flex: 1, alignSelf: 'center' },
 });

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { RiskResult } from '../../../api/types';
-import { maxFontScales, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { IMPACT_LEVELS, LIKELIHOOD_LEVELS } from '../../../utils/scales';
 import { Callout } from '../../Common/Callout';
 import { ListGroup } from '../../Common/ListGroup';
 import { ListRow } from '../../Common/ListRow';
 import { ScoreBadge } from '../../Common/ScoreBadge';
 import { describeMissingScore, describeTeamResult } from '../riskText';
+import { useIsLargeText } from '../useIsLargeText';
 import { RatingHistogram } from './RatingHistogram';
 
 /** The team's score, for comparison with the user's own. */
@@ -33,7 +34,7 @@ interface TeamRatingsProps {
 
 /** The team's means and histograms, or the reason why they are withheld. */
 export function TeamRatings({ result, isRoundOpen }: TeamRatingsProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { meanLikelihood, meanImpact, cell, distribution } = result;
   if (meanLikelihood === null || meanImpact === null || cell === null) {
     return (
@@ -47,7 +48,7 @@ export function TeamRatings({ result, isRoundOpen }: TeamRatingsProps): ReactEle
 
   return (
     <>
-      <View style={[styles.histograms, fontScale <= maxFontScales.compact && styles.sideBySide]}>
+      <View style={[styles.histograms, !isLargeText && styles.sideBySide]}>
         <RatingHistogram
           name="Likelihood"
           mean={meanLikelihood}
