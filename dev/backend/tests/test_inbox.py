@@ -22,7 +22,12 @@ async def send_email(emails):
             content = EmailContent(subject, "Hello", html, images)
             message = build_message(content, "riskdeck@example.com", recipient)
             await aiosmtplib.send(
-                message, hostname="127.0.0.1", port=port, local_hostname="localhost"
+                message,
+                sender="riskdeck@example.com",
+                recipients=[recipient],
+                hostname="127.0.0.1",
+                port=port,
+                local_hostname="localhost",
             )
 
         yield send

@@ -4,7 +4,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from email.header import Header
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.policy import SMTP
+from email.utils import formatdate, make_msgid, parseaddr
+from functools import cached_property
 
 from riskdeck.mail.addresses import ENCODED_WORD_MARKER
 from riskdeck.templating import render_template
@@ -28,6 +30,11 @@ class EmailContent:
     html: str
     images: Sequence[InlineImage] = ()
 
+    @cached_property
+    def serialized(self) -> bytes:
+        """The subject and body. Encoding an image is slow, so all recipients share the result."""
+        return serialize_content(self)
+
 
 def render_email(
     template_name: str, *, subject: str, images: Sequence[InlineImage] = (), **context: object
@@ -41,13 +48,25 @@ def render_email(
     )
 
 
-def build_message(content: EmailContent, sender: str, recipient: str) -> EmailMessage:
-    message = EmailMessage()
-    message["From"] = sender
-    message["To"] = recipient
-    message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
-    message["Auto-Submitted"] = "auto-generated"
+def build_message(content: EmailContent, sender: str, recipient: str) -> bytes:
+    policy = SMTP.clone(utf8=requires_smtputf8(sender, recipient))
+    headers = EmailMessage(policy)
+    headers["From"] = sender
+    headers["To"] = recipient
+    headers["Date"] = formatdate(usegmt=True)
+    headers["Message-ID"] = make_msgid(domain=headers["From"].addresses[0].domain)
+    headers["Auto-Submitted"] = "auto-generated"
+    # Without the blank line, the content's own headers continue these.
+    return headers.as_bytes().removesuffix(b"\r\n") + content.serialized
+
+
+def requires_smtputf8(sender: str, recipient: str) -> bool:
+    _name, sender_address = parseaddr(sender)
+    return not (sender_address.isascii() and recipient.isascii())
+
+
+def serialize_content(content: EmailContent) -> bytes:
+    message = EmailMessage(SMTP)
     # Item assignment would decode any "=?utf-8?...?=" in users' text, line breaks included.
     message.set_raw("Subject", encode_subject(content.subject))
     message.set_content(content.text, cte="quoted-printable")
@@ -61,7 +80,7 @@ def build_message(content: EmailContent, sender: str, recipient: str) -> EmailMe
             cid=f"<{image.content_id}>",
             filename=image.filename,
         )
-    return message
+    return message.as_bytes()
 
 
 def encode_subject(subject: str) -> str:

@@ -26,6 +26,15 @@ async def test_message_reaches_its_recipient(settings, smtp_sink, address, expec
     assert get_recipients(smtp_sink) == [expected_recipient]
 
 
+@pytest.mark.parametrize("address", ["ada@example.com", "josé@example.com"])
+async def test_sender_name_keeps_its_accents(settings, smtp_sink, address):
+    settings = settings.model_copy(update={"smtp_from": "Société Risk <risk@example.com>"})
+
+    await smtp.deliver_email(settings, address, CONTENT)
+
+    assert smtp_sink.messages[0]["From"] == "Société Risk <risk@example.com>"
+
+
 async def test_delivery_fails_when_relay_hangs(settings, smtp_sink, monkeypatch):
     monkeypatch.setattr(smtp, "SMTP_TIMEOUT_SECONDS", 0.2)
     smtp_sink.hang_connections()

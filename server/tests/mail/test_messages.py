@@ -12,7 +12,7 @@ subjects = st.lists(words, min_size=1, max_size=12).map(" ".join)
 def build_and_parse_message(subject="Subject", images=()):
     content = EmailContent(subject, "Text", "<p>HTML</p>", images)
     message = build_message(content, "Riskdeck <riskdeck@example.com>", "ada@example.com")
-    return message_from_bytes(message.as_bytes(policy=policy.SMTP), policy=policy.default)
+    return message_from_bytes(message, policy=policy.default)
 
 
 @given(subjects)
