@@ -8,6 +8,7 @@ from riskdeck.accounts.router import router as accounts_router
 from riskdeck.actions.router import router as actions_router
 from riskdeck.background_tasks import run_in_background
 from riskdeck.body_limit import BodyLimitMiddleware
+from riskdeck.cache_control import NoStoreMiddleware
 from riskdeck.cleanup import delete_expired_rows_periodically
 from riskdeck.database import open_connection_pool
 from riskdeck.error_handler import register_error_handler
@@ -62,6 +63,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handler(app)
     for router in ROUTERS:

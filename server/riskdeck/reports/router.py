@@ -40,11 +40,7 @@ def describe_download(media_type: str) -> dict[int | str, dict[str, object]]:
 
 
 def build_download(content: bytes, media_type: str, file_name: str) -> Response:
-    headers = {
-        "Content-Disposition": build_content_disposition(file_name),
-        # Proxies tend to cache by file extension, and these files are for members only.
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": build_content_disposition(file_name)}
     return Response(content, media_type=media_type, headers=headers)
 
 
