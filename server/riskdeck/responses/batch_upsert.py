@@ -1,9 +1,12 @@
-"""Saves any number of drafts in one statement, by passing each column as an array."""
+"""Saves any number of drafts in one statement.
 
-from collections.abc import Collection
+The batch is one JSON parameter, which is much cheaper to encode than an array for each column.
+"""
+
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Boolean, SmallInteger, Uuid, bindparam
+from pydantic import TypeAdapter
+from sqlalchemy import JSON, Boolean, SmallInteger, Text, Uuid, bindparam, cast, column
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -16,18 +19,19 @@ from riskdeck.rounds.models import RoundRisk
 
 KEY_COLUMNS = ["user_id", "round_id", "risk_id"]
 VALUE_COLUMNS = ["relevant", "likelihood", "impact", "updated_at"]
+BATCH_ADAPTER = TypeAdapter(list[ResponseInput])
 
 
 def build_upsert_statement() -> Insert:
     batch = (
-        func.unnest(
-            bindparam("risk_ids", type_=ARRAY(Uuid())),
-            bindparam("relevant_flags", type_=ARRAY(Boolean)),
-            bindparam("likelihoods", type_=ARRAY(SmallInteger)),
-            bindparam("impacts", type_=ARRAY(SmallInteger)),
+        func.json_to_recordset(cast(bindparam("batch", type_=Text), JSON))
+        .table_valued(
+            column("risk_id", Uuid),
+            column("relevant", Boolean),
+            column("likelihood", SmallInteger),
+            column("impact", SmallInteger),
         )
-        .table_valued("risk_id", "relevant", "likelihood", "impact")
-        .render_derived()
+        .render_derived(with_types=True)
     )
     rows_in_deck = (
         select_columns(
@@ -46,20 +50,15 @@ UPSERT_STATEMENT = build_upsert_statement()
 
 
 async def upsert_responses(
-    session: AsyncSession, round_id: UUID, user_id: UUID, responses: Collection[ResponseInput]
+    session: AsyncSession, round_id: UUID, user_id: UUID, responses: list[ResponseInput]
 ) -> None:
     """Save `responses`, which have distinct risk ids. On an error the caller must not commit."""
-    result = await session.exec(
-        UPSERT_STATEMENT,
-        params={
-            "target_round_id": round_id,
-            "target_user_id": user_id,
-            "risk_ids": [response.risk_id for response in responses],
-            "relevant_flags": [response.relevant for response in responses],
-            "likelihoods": [response.likelihood for response in responses],
-            "impacts": [response.impact for response in responses],
-        },
-    )
+    parameters = {
+        "target_round_id": round_id,
+        "target_user_id": user_id,
+        "batch": BATCH_ADAPTER.dump_json(responses, by_alias=False).decode(),
+    }
+    result = await session.exec(UPSERT_STATEMENT, params=parameters)
     if result.rowcount < len(responses):
         detail = "One of these risks is not in this round"
         raise ApiError(ErrorCode.INVALID_INPUT, detail, field="responses")

@@ -61,7 +61,7 @@ async def save_responses(
     session: AsyncSession, review_round: Round, user_id: UUID, responses: list[ResponseInput]
 ) -> None:
     # A batch is a sequence of queued writes, so a risk's last response wins.
-    latest_responses = {response.risk_id: response for response in responses}.values()
+    latest_responses = list({response.risk_id: response for response in responses}.values())
     submission = await find_submission(session, review_round.id, user_id)
     if submission and submission.is_locked:
         await ensure_changes_allowed(session, review_round, submission, latest_responses)
