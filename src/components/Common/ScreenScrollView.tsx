@@ -21,10 +21,13 @@ export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps)
   return (
     <KeyboardAwareScrollView
       tabIndex={0}
+      // In the default mode, Android cannot scroll a form that fits the screen out from under the
+      // keyboard. This mode appends a spacer, whose gap serves as the bottom padding.
+      mode="layout"
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
     >
       {children}
     </KeyboardAwareScrollView>
