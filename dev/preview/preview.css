@@ -14,6 +14,12 @@ html {
   position: fixed;
 }
 
+/* An input's own border shows its focus. */
+input,
+textarea {
+  outline: none;
+}
+
 /* A multi-line input grows with its text, as it does on a phone. */
 textarea {
   field-sizing: content;

@@ -70,8 +70,6 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: {
     minHeight: 104,
