@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,21 +10,22 @@ from riskdeck.libraries.models import RiskItem
 from riskdeck.members.models import ReviewMember
 from riskdeck.reviews.access import ReviewAccess
 
+ACTIONS_QUERY = (
+    select(Action, RiskItem.title, User.display_name)
+    .join(RiskItem, col(RiskItem.id) == Action.risk_id)
+    .outerjoin(ReviewMember, col(ReviewMember.id) == Action.assignee_id)
+    .outerjoin(User, col(User.id) == ReviewMember.user_id)
+    .where(Action.review_id == bindparam("review_id"))
+    .order_by(col(Action.is_completed), col(Action.due_date).nulls_last(), col(Action.created_at))
+)
+
 
 async def list_actions(
     session: AsyncSession, access: ReviewAccess, *conditions: ColumnElement[bool]
 ) -> list[ActionDetail]:
     """Return the actions that match `conditions`: open first, by due date, undated last."""
-    rows = await session.exec(
-        select(Action, RiskItem.title, User.display_name)
-        .join(RiskItem, col(RiskItem.id) == Action.risk_id)
-        .outerjoin(ReviewMember, col(ReviewMember.id) == Action.assignee_id)
-        .outerjoin(User, col(User.id) == ReviewMember.user_id)
-        .where(Action.review_id == access.review.id, *conditions)
-        .order_by(
-            col(Action.is_completed), col(Action.due_date).nulls_last(), col(Action.created_at)
-        )
-    )
+    query = ACTIONS_QUERY.where(*conditions) if conditions else ACTIONS_QUERY
+    rows = await session.exec(query, params={"review_id": access.review.id})
     return [
         ActionDetail(
             id=action.id,

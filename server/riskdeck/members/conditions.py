@@ -8,6 +8,7 @@ from riskdeck.members.models import ReviewMember
 from riskdeck.responses.models import Submission
 from riskdeck.reviews.models import Review
 
+IS_IN_REVIEW = col(ReviewMember.review_id) == bindparam("review_id")
 IS_OWNER = col(ReviewMember.role) == MemberRole.OWNER
 IS_FACILITATOR = and_(
     IS_OWNER,
@@ -19,4 +20,7 @@ IS_FACILITATOR = and_(
 # scan the round's submissions again for each member.
 HAS_SUBMITTED = col(ReviewMember.user_id).in_(
     select(Submission.user_id).where(Submission.round_id == bindparam("round_id")).correlate(None)
+)
+IS_PENDING = and_(
+    IS_IN_REVIEW, col(ReviewMember.user_id).is_not(None), ~IS_FACILITATOR, ~HAS_SUBMITTED
 )

@@ -12,13 +12,12 @@ from riskdeck.clock import get_current_time
 from riskdeck.database import fetch_models, select_columns
 from riskdeck.mail.enums import EmailStatus
 from riskdeck.mail.models import QUEUED_EMAIL_TIMEOUT, EmailLog
-from riskdeck.members.conditions import HAS_SUBMITTED, IS_FACILITATOR, IS_OWNER
+from riskdeck.members.conditions import HAS_SUBMITTED, IS_FACILITATOR, IS_IN_REVIEW, IS_OWNER
 from riskdeck.members.enums import MemberStatus
 from riskdeck.members.models import ReviewMember
 from riskdeck.members.schemas import Member
 from riskdeck.rounds.models import Round
 
-IS_IN_REVIEW = col(ReviewMember.review_id) == bindparam("review_id")
 IS_VIEWER = col(ReviewMember.user_id) == bindparam("viewer_id")
 # An address is visible to the review's owner, its holder and the member who typed it.
 IS_EMAIL_VISIBLE = or_(

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from fastapi import BackgroundTasks
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from riskdeck.accounts.models import User
@@ -13,10 +13,10 @@ from riskdeck.mail.enums import EmailKind
 from riskdeck.mail.messages import render_email
 from riskdeck.mail.models import EmailLog
 from riskdeck.mail.service import Mailer
+from riskdeck.members.conditions import IS_PENDING
 from riskdeck.members.enums import MemberRole
 from riskdeck.members.join_codes import build_join_url
 from riskdeck.members.models import ReviewMember
-from riskdeck.responses.models import Submission
 from riskdeck.reviews.models import Review
 from riskdeck.rounds.models import Round
 
@@ -72,13 +72,8 @@ async def queue_round_emails(
 
 
 async def list_unsubmitted_addresses(session: AsyncSession, review_round: Round) -> list[str]:
-    submitter_ids = select(Submission.user_id).where(Submission.round_id == review_round.id)
-    addresses = await session.exec(
-        select(ReviewMember.email).where(
-            ReviewMember.review_id == review_round.review_id,
-            ReviewMember.role == MemberRole.PARTICIPANT,
-            col(ReviewMember.user_id).is_not(None),
-            col(ReviewMember.user_id).not_in(submitter_ids),
-        )
+    query = select(ReviewMember.email).where(
+        IS_PENDING, ReviewMember.role == MemberRole.PARTICIPANT
     )
-    return list(addresses)
+    parameters = {"review_id": review_round.review_id, "round_id": review_round.id}
+    return list(await session.exec(query, params=parameters))

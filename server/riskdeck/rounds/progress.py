@@ -4,8 +4,7 @@ from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from riskdeck.members.conditions import HAS_SUBMITTED, IS_FACILITATOR
-from riskdeck.members.models import ReviewMember
+from riskdeck.members.conditions import IS_PENDING
 from riskdeck.responses.models import Submission
 from riskdeck.results.publication import (
     should_publish_results,
@@ -13,16 +12,7 @@ from riskdeck.results.publication import (
 from riskdeck.results.service import publish_results
 from riskdeck.rounds.models import Round
 
-PENDING_MEMBER_COUNT = (
-    select(func.count())
-    .where(
-        ReviewMember.review_id == bindparam("review_id"),
-        col(ReviewMember.user_id).is_not(None),
-        ~IS_FACILITATOR,
-        ~HAS_SUBMITTED,
-    )
-    .scalar_subquery()
-)
+PENDING_MEMBER_COUNT = select(func.count()).where(IS_PENDING).scalar_subquery()
 COUNTS_QUERY = select(
     func.count(), func.count().filter(~col(Submission.is_published)), PENDING_MEMBER_COUNT
 ).where(Submission.round_id == bindparam("round_id"))
