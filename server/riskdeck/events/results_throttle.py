@@ -3,7 +3,7 @@ import math
 from collections.abc import Callable
 
 # Results are a hundred times the size of progress, so a busy round would saturate a phone's link.
-RESULTS_DELAY_SECONDS = 0.44
+RESULTS_DELAY_SECONDS = 0.47
 
 
 class ResultsThrottle:
