@@ -14,4 +14,15 @@ const apiUrl =
   process.env.EXPO_PUBLIC_API_URL ??
   `http://${location.hostname}:8000`;
 
+// A browser scrolls even a clipping view to reveal an element. A phone never does.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+      target.scrollLeft = 0;
+    }
+  },
+  { capture: true },
+);
+
 registerRootComponent(() => <App services={browserServices} apiUrl={apiUrl} />);
