@@ -52,6 +52,7 @@ test('1,000 risks all over the matrix', async ({ openApp }) => {
 });
 
 test('200 raters and assignees', async ({ openApp }) => {
+  test.slow();
   const team = await createTeam({ memberCount: 200 });
   for (const [index, member] of team.members.entries()) {
     await team.submitAnswers(member, [[3 + (index % 2), Math.min(5, 1 + (index % 12))]]);

@@ -34,6 +34,9 @@ export function ResultsOverview({ view, onSelectRound }: ResultsOverviewProps): 
     <View style={!canFilter && styles.withoutFilterBar}>
       <View style={styles.sections}>
         <RoundSelector rounds={review.rounds} selectedRound={round} onSelect={onSelectRound}>
+          <AppText aria-hidden variant="secondary" color="secondaryText">
+            ·
+          </AppText>
           <AppText variant="secondary" color="secondaryText" align="center">
             {formatSubmittedCount(round)}
           </AppText>
