@@ -5,9 +5,9 @@ import { getActionStatus, type ActionStatus } from './actionStatus';
 import type { Action, Review } from '../../api/types';
 import { AppText } from '../Common/AppText';
 import { EmptyState } from '../Common/EmptyState';
+import { ScreenSectionList } from '../Common/ScreenSectionList';
 import { SegmentedControl } from '../Common/SegmentedControl';
 import type { RefreshHandler } from '../Common/useRefreshControl';
-import { GroupedList } from '../Reviews/GroupedList';
 
 const SECTIONS: { key: ActionStatus; title: string }[] = [
   { key: 'overdue', title: 'Overdue' },
@@ -60,7 +60,7 @@ export function ActionList({ review, actions, onRefresh }: ActionListProps): Rea
   );
 
   return (
-    <GroupedList
+    <ScreenSectionList
       sections={sections}
       renderItem={(action) => <ActionRow reviewId={review.id} action={action} shouldShowRisk />}
       header={

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useDeleteAction } from '../../hooks/actions';
 import { Button } from '../Common/Button';
 import type { Confirmation } from '../Common/ConfirmationDialog';
-import { useConfirmedMutation } from '../Reviews/useConfirmedMutation';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 
 const DELETE_CONFIRMATION: Confirmation = {
   title: 'Delete this action?',

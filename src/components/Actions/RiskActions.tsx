@@ -10,8 +10,8 @@ import { AppText } from '../Common/AppText';
 import { Card } from '../Common/Card';
 import { LinkButton } from '../Common/LinkButton';
 import { ListGroup } from '../Common/ListGroup';
+import { RetryCallout } from '../Common/RetryCallout';
 import { SectionHeader } from '../Common/SectionHeader';
-import { RetryCallout } from '../Reviews/RetryCallout';
 
 interface RiskActionsProps {
   review: Review;

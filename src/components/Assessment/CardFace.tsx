@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CategoryAppearance } from './categoryAppearance';
-import { useIsShortScreen } from './useIsShortScreen';
 import { spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
 import { Badge } from '../Common/Badge';
 import { Cover } from '../Common/Cover';
 import { Icon } from '../Common/Icon';
+import { useIsShortScreen } from '../Common/useIsShortScreen';
 
 /** About as many characters of title and description as fit below a full-height cover. */
 const MAX_REGULAR_TEXT_LENGTH = 200;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SwipeDirection } from './swipe';
-import { useIsShortScreen } from './useIsShortScreen';
 import { colors, maxFontScales, radii, sizes, spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
 import { Touchable } from '../Common/Touchable';
+import { useIsShortScreen } from '../Common/useIsShortScreen';
 
 const DISC_SIZE = 64;
 const ICON_SIZE_RATIO = 0.46;

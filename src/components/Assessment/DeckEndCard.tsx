@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { CardFace } from './CardFace';
 import { CardSurface } from './CardSurface';
-import { useIsShortScreen } from './useIsShortScreen';
 import { colors, spacing } from '../../theme';
 import { Button } from '../Common/Button';
+import { useIsShortScreen } from '../Common/useIsShortScreen';
 
 export const DECK_END_TITLE = 'What’s missing?';
 

@@ -9,12 +9,12 @@ import { DeckProgress, formatDeckPosition } from './DeckProgress';
 import { playSuccessHaptic } from './haptics';
 import { useAssessmentNavigation } from './useAssessmentNavigation';
 import { useCardStack } from './useCardStack';
-import { useIsShortScreen } from './useIsShortScreen';
 import type { Risk } from '../../api/types';
 import { useAssessmentActions, type Assessment } from '../../hooks/assessment';
 import { sizes, spacing } from '../../theme';
 import { Button } from '../Common/Button';
 import { useAnnouncement } from '../Common/useAnnouncement';
+import { useIsShortScreen } from '../Common/useIsShortScreen';
 
 interface OpenDeckProps {
   assessment: Assessment;

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ImportSetting } from './importSettings';
 import { ImportWarnings } from './ImportWarnings';
-import { RiskPreviewRow } from './RiskPreviewRow';
 import type { ImportedRisk } from '../../api/types';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../Common/AppText';
 import { Chip } from '../Common/Chip';
 import { ListGroupItem } from '../Common/ListGroup';
+import { RiskPreviewRow } from '../Common/RiskPreviewRow';
 import { ScreenList } from '../Common/ScreenList';
 import { TitleBlock } from '../Common/TitleBlock';
 

@@ -9,8 +9,8 @@ import type { RootNavigation } from '../../navigation/types';
 import { Icon, type IconName } from '../Common/Icon';
 import { ListGroup } from '../Common/ListGroup';
 import { ListRow } from '../Common/ListRow';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 import { getCloseConfirmation } from '../Reviews/confirmations';
-import { useConfirmedMutation } from '../Reviews/useConfirmedMutation';
 
 interface NextStepsProps {
   review: Review;

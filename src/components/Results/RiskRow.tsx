@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { RiskEntry } from './riskEntries';
 import { RiskTags } from './RiskTags';
 import { describeEntry, getEntryAccessibleName, getRiskTags } from './riskText';
-import { useIsLargeText } from './useIsLargeText';
 import { maxFontScales, sizes, spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
 import { ScoreBadge } from '../Common/ScoreBadge';
 import { Touchable } from '../Common/Touchable';
+import { useIsLargeText } from '../Common/useIsLargeText';
 
 interface RiskRowProps {
   entry: RiskEntry;

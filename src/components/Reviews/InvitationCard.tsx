@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { getDeclineConfirmation } from './confirmations';
 import { formatPastDate } from './reviewDates';
 import { REVIEW_TYPES } from './reviewLabels';
-import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Invitation } from '../../api/types';
 import { useAcceptInvitation, useDeclineInvitation } from '../../hooks/invitations';
 import type { RootNavigation } from '../../navigation/types';
@@ -15,6 +14,7 @@ import { Avatar } from '../Common/Avatar';
 import { Button } from '../Common/Button';
 import { ButtonRow } from '../Common/ButtonRow';
 import { Card } from '../Common/Card';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 
 export function InvitationCard({ invitation }: { invitation: Invitation }): ReactElement {
   const { id, reviewTitle, reviewType, inviterName, invitedAt } = invitation;

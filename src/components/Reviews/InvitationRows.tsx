@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { getWithdrawalConfirmation } from './confirmations';
 import { formatPastDate } from './reviewDates';
 import { SavingSpinner } from './SavingSpinner';
-import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Member, Review } from '../../api/types';
 import { useResendInvite } from '../../hooks/invitations';
 import { useRemoveMember } from '../../hooks/members';
@@ -16,6 +15,7 @@ import { Badge } from '../Common/Badge';
 import { Icon } from '../Common/Icon';
 import { ListRow } from '../Common/ListRow';
 import { OverflowMenu } from '../Common/OverflowMenu';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 
 const ICON_DISC_SIZE = 36;
 

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { GroupedList, type ListFrameProps } from './GroupedList';
 import { InvitationRow, OtherInvitationsRow } from './InvitationRows';
 import { buildInvitationItems, buildJoinedItems, type MemberItem } from './memberItems';
 import { MemberRow } from './MemberRow';
 import type { Member, Review } from '../../api/types';
 import { formatCount } from '../../utils/text';
+import { ScreenSectionList, type ListFrameProps } from '../Common/ScreenSectionList';
 
 interface MemberListProps extends ListFrameProps {
   review: Review;
@@ -39,7 +39,7 @@ export function MemberList({
   }
 
   return (
-    <GroupedList
+    <ScreenSectionList
       sections={[
         {
           key: 'joined',

@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getRemovalConfirmation } from './confirmations';
 import { SavingSpinner } from './SavingSpinner';
-import { useConfirmedMutation } from './useConfirmedMutation';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 import type { Member, Review } from '../../api/types';
 import { useRemoveMember } from '../../hooks/members';
 import { sizes } from '../../theme';
@@ -13,6 +11,8 @@ import { Avatar } from '../Common/Avatar';
 import { Badge } from '../Common/Badge';
 import { ListRow } from '../Common/ListRow';
 import { OverflowMenu } from '../Common/OverflowMenu';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
+import { useIsNarrowScreen } from '../Common/useIsNarrowScreen';
 
 function StatusBadge({ member }: { member: Member }): ReactElement {
   if (member.status === 'submitted') return <Badge label="Submitted" tone="success" />;

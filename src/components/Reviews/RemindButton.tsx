@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { getReminderConfirmation } from './confirmations';
 import { hasRecentReminder } from './reviewDates';
-import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Review } from '../../api/types';
 import { useNotices } from '../../hooks/notices';
 import { useRemindMembers } from '../../hooks/rounds';
 import { Badge } from '../Common/Badge';
 import { LinkButton } from '../Common/LinkButton';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 
 /** Lets the owner email the participants who have not submitted in the open round. */
 export function RemindButton({ review }: { review: Review }): ReactElement | null {

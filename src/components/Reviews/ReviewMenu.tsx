@@ -9,7 +9,6 @@ import {
 } from './confirmations';
 import { canManageReview } from './permissions';
 import { SavingSpinner } from './SavingSpinner';
-import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Review } from '../../api/types';
 import { useLeaveReview } from '../../hooks/members';
 import { useNotices } from '../../hooks/notices';
@@ -17,6 +16,7 @@ import { useArchiveReview, useResetJoinCode } from '../../hooks/reviews';
 import { useReopenRound } from '../../hooks/rounds';
 import type { RootNavigation } from '../../navigation/types';
 import { OverflowMenu } from '../Common/OverflowMenu';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 
 export function ReviewMenu({ review }: { review: Review }): ReactElement {
   const { id: reviewId, currentRound: round } = review;

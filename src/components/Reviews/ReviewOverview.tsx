@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { MemberList } from './MemberList';
 import { RemindButton } from './RemindButton';
-import { RetryCallout } from './RetryCallout';
 import { ReviewCallout } from './ReviewCallout';
 import { ROUND_STATUS_LABELS } from './reviewLabels';
 import { ReviewTitleBlock } from './ReviewTitleBlock';
@@ -15,6 +14,7 @@ import type { RootNavigation } from '../../navigation/types';
 import { Badge } from '../Common/Badge';
 import { Callout } from '../Common/Callout';
 import { LinkButton } from '../Common/LinkButton';
+import { RetryCallout } from '../Common/RetryCallout';
 import { RoundSelector } from '../Common/RoundSelector';
 
 interface ReviewOverviewProps {

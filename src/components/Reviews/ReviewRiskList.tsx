@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { GroupedList } from './GroupedList';
 import { canManageReview, canRetireRisks } from './permissions';
-import { RetryCallout } from './RetryCallout';
 import { ReviewRiskRow } from './ReviewRiskRow';
 import type { Review, Risk } from '../../api/types';
 import { useLiveRound } from '../../hooks/liveRound';
@@ -14,6 +12,8 @@ import { formatCount, matchesSearch } from '../../utils/text';
 import { Callout } from '../Common/Callout';
 import { EmptyState } from '../Common/EmptyState';
 import { QueryContent } from '../Common/QueryContent';
+import { RetryCallout } from '../Common/RetryCallout';
+import { ScreenSectionList } from '../Common/ScreenSectionList';
 
 function RetirementCallout({ review }: { review: Review }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
@@ -77,7 +77,7 @@ export function ReviewRiskList({ review, searchText }: ReviewRiskListProps): Rea
     );
 
     return (
-      <GroupedList
+      <ScreenSectionList
         sections={[
           { key: 'deck', title: deckTitle, items: deckMatches },
           { key: 'earlier', title: 'Retired earlier', items: earlierMatches },

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { canRetireRisks } from './permissions';
 import { SavingSpinner } from './SavingSpinner';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 import type { Review, Risk } from '../../api/types';
 import { useSetRiskRetired } from '../../hooks/reviews';
 import { spacing } from '../../theme';
 import { Badge } from '../Common/Badge';
 import { LinkButton } from '../Common/LinkButton';
-import { RiskPreviewRow } from '../Libraries/RiskPreviewRow';
+import { RiskPreviewRow } from '../Common/RiskPreviewRow';
+import { useIsNarrowScreen } from '../Common/useIsNarrowScreen';
 
 // Fits "Restore", so that the text beside the button keeps its width when the label changes.
 const BUTTON_COLUMN_WIDTH = 72;

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { CueLabel } from './CueLabel';
-import { PairedButton } from './PairedButton';
 import { getAssessmentCue } from './reviewCues';
 import { formatPastDate } from './reviewDates';
 import { formatSubmittedCount } from './reviewLabels';
@@ -13,6 +12,7 @@ import type { RootNavigation } from '../../navigation/types';
 import { AppText } from '../Common/AppText';
 import { ButtonRow } from '../Common/ButtonRow';
 import { Card } from '../Common/Card';
+import { PairedButton } from '../Common/PairedButton';
 import { ProgressBar } from '../Common/ProgressBar';
 
 function formatLatestEvent({ openedAt, reopenedAt, closedAt }: Round): string {

@@ -5,11 +5,11 @@ import {
   getNextRoundConfirmation,
   getReopenConfirmation,
 } from './confirmations';
-import { PairedButton } from './PairedButton';
-import { useConfirmedMutation } from './useConfirmedMutation';
 import type { Review } from '../../api/types';
 import { useCloseRound, useReopenRound, useStartNextRound } from '../../hooks/rounds';
+import { PairedButton } from '../Common/PairedButton';
 import { ScreenFooter } from '../Common/Screen';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 
 /** The owner's controls for the current round of an active review. */
 export function RoundFooter({ review }: { review: Review }): ReactElement {

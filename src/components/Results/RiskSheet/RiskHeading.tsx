@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { AppText } from '../../Common/AppText';
 import { ScoreBadge } from '../../Common/ScoreBadge';
+import { useIsLargeText } from '../../Common/useIsLargeText';
 import type { RiskEntry } from '../riskEntries';
 import { RiskTags } from '../RiskTags';
 import { describeEntry, describeTags, getRiskTags } from '../riskText';
-import { useIsLargeText } from '../useIsLargeText';
 
 interface RiskHeadingProps {
   entry: RiskEntry;

@@ -6,7 +6,7 @@ import { useScoreHistory } from '../../../hooks/results';
 import { colors, spacing } from '../../../theme';
 import { AppText } from '../../Common/AppText';
 import { Card } from '../../Common/Card';
-import { RetryCallout } from '../../Reviews/RetryCallout';
+import { RetryCallout } from '../../Common/RetryCallout';
 
 interface ScoreHistoryProps {
   reviewId: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RatingHistogram } from './RatingHistogram';
 import type { RiskResult } from '../../../api/types';
 import { spacing } from '../../../theme';
 import { IMPACT_LEVELS, LIKELIHOOD_LEVELS } from '../../../utils/scales';
@@ -8,9 +9,8 @@ import { Callout } from '../../Common/Callout';
 import { ListGroup } from '../../Common/ListGroup';
 import { ListRow } from '../../Common/ListRow';
 import { ScoreBadge } from '../../Common/ScoreBadge';
+import { useIsLargeText } from '../../Common/useIsLargeText';
 import { describeMissingScore, describeTeamResult } from '../riskText';
-import { useIsLargeText } from '../useIsLargeText';
-import { RatingHistogram } from './RatingHistogram';
 
 /** The team's score, for comparison with the user's own. */
 export function TeamScore({ result }: { result: RiskResult }): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { Button } from './Button';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
-import { Button } from '../Common/Button';
 
 /** One of two buttons on a line. It omits its icon on a narrow screen, so that both still fit. */
 export function PairedButton({

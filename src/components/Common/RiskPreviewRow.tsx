@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
 import type { ImportedRisk } from '../../api/types';
 import { spacing } from '../../theme';
-import { AppText } from '../Common/AppText';
 
 /** A risk in full, read-only. */
 export function RiskPreviewRow({ risk }: { risk: ImportedRisk }): ReactElement {

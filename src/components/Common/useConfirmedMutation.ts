@@ -1,6 +1,6 @@
+import type { Confirmation } from './ConfirmationDialog';
+import { useConfirmation } from './ConfirmationProvider';
 import type { Mutation } from '../../hooks/mutation';
-import type { Confirmation } from '../Common/ConfirmationDialog';
-import { useConfirmation } from '../Common/ConfirmationProvider';
 
 interface ConfirmedMutation {
   isPending: boolean;

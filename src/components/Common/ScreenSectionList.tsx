@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
+import { ListGroupItem } from './ListGroup';
+import { ScreenList } from './ScreenList';
+import { SectionHeader } from './SectionHeader';
+import type { RefreshHandler } from './useRefreshControl';
 import { sizes, spacing } from '../../theme';
-import { ListGroupItem } from '../Common/ListGroup';
-import { ScreenList } from '../Common/ScreenList';
-import { SectionHeader } from '../Common/SectionHeader';
-import type { RefreshHandler } from '../Common/useRefreshControl';
 
 interface Section<Item> {
   key: string;
@@ -42,20 +42,20 @@ export interface ListFrameProps {
   renderScrollComponent?: (props: ScrollViewProps) => ReactElement;
 }
 
-interface GroupedListProps<Item> extends ListFrameProps {
+interface ScreenSectionListProps<Item> extends ListFrameProps {
   /** A section without items is omitted. */
   sections: readonly Section<Item>[];
   renderItem: (item: Item) => ReactElement;
 }
 
 /** A virtualised screen body, with a titled card of rows for each section. */
-export function GroupedList<Item extends { id: string }>({
+export function ScreenSectionList<Item extends { id: string }>({
   sections,
   renderItem,
   header,
   footer,
   ...listProps
-}: GroupedListProps<Item>): ReactElement {
+}: ScreenSectionListProps<Item>): ReactElement {
   return (
     <ScreenList
       data={sections.flatMap(buildRows)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Callout } from '../Common/Callout';
+import { Callout } from './Callout';
 
 interface RetryCalloutProps {
   title: string;

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on a small phone, and on any phone with large text. */
+/** Whether a layout must save width, because the phone is small or its text is large. */
 export function useIsNarrowScreen(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
