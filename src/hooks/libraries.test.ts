@@ -12,7 +12,7 @@ function renderLibraries(editedLibraryId?: string) {
     () => ({
       names: useLibraries().data?.map(({ name }) => name),
       saveLibrary: useSaveLibrary(editedLibraryId).mutate,
-      deleteLibrary: useDeleteLibrary().mutate,
+      deleteLibrary: useDeleteLibrary('library-1').mutate,
       message: useCurrentNotice().notice?.message,
     }),
     { api },
@@ -36,7 +36,7 @@ test('an edited library replaces its row', async () => {
 test('a deleted library goes from the list', async () => {
   const { api, result, runAction } = await renderLibraries();
   api.onDelete('/libraries/library-1').reply(204);
-  await runAction(({ deleteLibrary }) => deleteLibrary({ libraryId: 'library-1' }));
+  await runAction(({ deleteLibrary }) => deleteLibrary());
   expect(result.current.names).toEqual([]);
 });
 
@@ -45,7 +45,7 @@ test('a library in use stays listed, with a notice', async () => {
   api
     .onDelete('/libraries/library-1')
     .reply(409, createErrorBody('library_in_use', 'Library in use'));
-  await runAction(({ deleteLibrary }) => deleteLibrary({ libraryId: 'library-1' }));
+  await runAction(({ deleteLibrary }) => deleteLibrary());
   expect(result.current).toMatchObject({ names: ['Our risks'], message: 'Library in use' });
 });
 

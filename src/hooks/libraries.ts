@@ -75,12 +75,11 @@ export function useSaveLibrary(libraryId?: string): FormMutation<LibraryInput, L
   });
 }
 
-export function useDeleteLibrary(): Mutation<{ libraryId: string }> {
+export function useDeleteLibrary(libraryId: string): Mutation {
   const { client, queryClient } = useAccount();
   return useMutation({
-    mutationFn: ({ libraryId }) => deleteLibrary(client, libraryId),
-    onSuccess: (_output, { libraryId }) =>
-      removeListItem(queryClient, queryKeys.libraries(), libraryId),
+    mutationFn: () => deleteLibrary(client, libraryId),
+    onSuccess: () => removeListItem(queryClient, queryKeys.libraries(), libraryId),
   });
 }
 

@@ -1,6 +1,11 @@
+/** "1,000", whatever the phone's locale. */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
 /** "1 risk", "1,000 risks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** The first letters of the first and last words. Default names look like "alex.rivera". */

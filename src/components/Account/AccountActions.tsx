@@ -4,7 +4,7 @@ import { useHasPendingWrites } from '../../hooks/pendingWrites';
 import { useDeleteAccount, useSignOut } from '../../hooks/session';
 import { Button } from '../Common/Button';
 import type { Confirmation } from '../Common/ConfirmationDialog';
-import { useConfirmation } from '../Common/ConfirmationProvider';
+import { useConfirmedMutation } from '../Common/useConfirmedMutation';
 
 const SIGN_OUT_CONFIRMATION: Confirmation = {
   title: 'Sign out?',
@@ -30,19 +30,12 @@ const DELETE_ACCOUNT_CONFIRMATION: Confirmation = {
 };
 
 export function AccountActions(): ReactElement {
-  const requestConfirmation = useConfirmation();
   const hasPendingWrites = useHasPendingWrites();
-  const signOut = useSignOut();
-  const deleteAccount = useDeleteAccount();
-
-  async function confirmSignOut(): Promise<void> {
-    const confirmation = hasPendingWrites ? PENDING_WRITES_CONFIRMATION : SIGN_OUT_CONFIRMATION;
-    if (await requestConfirmation(confirmation)) signOut.mutate();
-  }
-
-  async function confirmAccountDeletion(): Promise<void> {
-    if (await requestConfirmation(DELETE_ACCOUNT_CONFIRMATION)) deleteAccount.mutate();
-  }
+  const signOut = useConfirmedMutation(
+    useSignOut(),
+    hasPendingWrites ? PENDING_WRITES_CONFIRMATION : SIGN_OUT_CONFIRMATION,
+  );
+  const deleteAccount = useConfirmedMutation(useDeleteAccount(), DELETE_ACCOUNT_CONFIRMATION);
 
   return (
     <>
@@ -51,14 +44,14 @@ export function AccountActions(): ReactElement {
         icon="log-out"
         variant="outline"
         isLoading={signOut.isPending}
-        onPress={confirmSignOut}
+        onPress={signOut.confirmAndMutate}
       />
       <Button
         label="Delete account"
         icon="trash-2"
         variant="destructiveText"
         isLoading={deleteAccount.isPending}
-        onPress={confirmAccountDeletion}
+        onPress={deleteAccount.confirmAndMutate}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionRow } from './ActionRow';
 import { getActionStatus, type ActionStatus } from './actionStatus';
 import type { Action, Review } from '../../api/types';
+import { getCurrentMember } from '../../utils/members';
 import { AppText } from '../Common/AppText';
 import { EmptyState } from '../Common/EmptyState';
 import { ScreenSectionList } from '../Common/ScreenSectionList';
@@ -33,7 +34,7 @@ interface ActionListProps {
 
 export function ActionList({ review, actions, onRefresh }: ActionListProps): ReactElement {
   const [isOwnOnly, setIsOwnOnly] = useState(false);
-  const ownMemberId = review.members.find(({ isCurrentUser }) => isCurrentUser)?.id;
+  const ownMemberId = getCurrentMember(review)?.id;
   const visibleActions = actions.filter(
     ({ assignee }) => !isOwnOnly || assignee?.id === ownMemberId,
   );

@@ -35,7 +35,7 @@ export function DeleteActionButton({
       icon="trash-2"
       variant="destructiveText"
       isLoading={deletion.isPending}
-      onPress={deletion.requestRun}
+      onPress={deletion.confirmAndMutate}
     />
   );
 }

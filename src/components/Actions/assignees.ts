@@ -1,8 +1,8 @@
 import type { Member } from '../../api/types';
+import { formatMemberName } from '../../utils/members';
 
 export function getAssigneeLabel(member: Member | null): string {
-  if (!member?.displayName) return 'Unassigned';
-  return member.isCurrentUser ? `${member.displayName} (you)` : member.displayName;
+  return member?.displayName ? formatMemberName(member) : 'Unassigned';
 }
 
 /** The members who have joined: the current user first, then by name. */

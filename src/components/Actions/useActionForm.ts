@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -32,7 +31,6 @@ export function useActionForm(
   riskId: string,
   action: Action | undefined,
 ): ActionFormState {
-  const navigation = useNavigation();
   const createAction = useCreateAction(reviewId);
   const updateAction = useUpdateAction(reviewId);
   const { control, formState, handleSubmit, setError } = useForm<ActionFormValues>({
@@ -44,13 +42,8 @@ export function useActionForm(
     },
   });
   const { isDirty, dirtyFields } = formState;
-  const disableGuard = useDiscardGuard(isDirty);
+  const { closeForm } = useDiscardGuard(isDirty);
   const handleError = useFormErrorHandler(setError, ['text', 'assigneeId', 'dueDate']);
-
-  function closeForm(): void {
-    disableGuard();
-    navigation.goBack();
-  }
 
   function saveAction(values: ActionFormValues): void {
     const callbacks = { onSuccess: closeForm, onError: handleError };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '../../hooks/assessment';
 import { maxFontScales, sizes, spacing } from '../../theme';
+import { formatNumber } from '../../utils/text';
 import { AppText } from '../Common/AppText';
 import { ProgressBar } from '../Common/ProgressBar';
 
@@ -14,7 +15,7 @@ interface DeckProgressProps {
 /** "8 of 30": the number of the top card. */
 export function formatDeckPosition({ risks, remainingRisks }: Assessment): string {
   const cardNumber = Math.min(risks.length, risks.length - remainingRisks.length + 1);
-  return `${cardNumber.toLocaleString('en')} of ${risks.length.toLocaleString('en')}`;
+  return `${formatNumber(cardNumber)} of ${formatNumber(risks.length)}`;
 }
 
 function getPrompt({ remainingRisks, isLocked }: Assessment, hasCopiedResponses: boolean): string {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { NotRelevantToggleItem } from './summaryItems';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatNumber } from '../../utils/text';
 import { AppText } from '../Common/AppText';
 import { Icon } from '../Common/Icon';
 import { ListRow } from '../Common/ListRow';
@@ -27,7 +27,7 @@ export function NotRelevantToggle({ item, onPress }: NotRelevantToggleProps): Re
       trailing={
         <>
           <AppText variant="secondary" color="secondaryText">
-            {answerCount.toLocaleString('en')}
+            {formatNumber(answerCount)}
           </AppText>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />
         </>

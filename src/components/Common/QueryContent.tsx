@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ErrorState, isAccessError } from './ErrorState';
-import { Skeleton } from './Skeleton';
+import { isAccessError } from './ErrorState';
+import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface QueryState<Data> {
   data: Data | undefined;
@@ -17,11 +17,10 @@ interface QueryContentProps<Data> {
 
 /** Shows a query's data, else its error, else a skeleton. Cached data outlives a failed refresh. */
 export function QueryContent<Data>({
-  query: { data, error, refetch },
-  skeleton = <Skeleton />,
+  query,
+  skeleton,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (data !== undefined && !isAccessError(error)) return children(data);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return skeleton;
+  if (query.data !== undefined && !isAccessError(query.error)) return children(query.data);
+  return <QueryPlaceholder query={query} skeleton={skeleton} />;
 }

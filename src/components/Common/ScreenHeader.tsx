@@ -11,6 +11,10 @@ export function HeaderBar({ children }: PropsWithChildren): ReactElement {
   return <View style={styles.bar}>{children}</View>;
 }
 
+export function BackButton({ onPress }: { onPress: () => void }): ReactElement {
+  return <IconButton icon="chevron-left" label="Back" size={26} onPress={onPress} />;
+}
+
 interface ScreenHeaderProps {
   title?: string;
   /** Defaults to the Back button. */
@@ -23,11 +27,7 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
 
   return (
     <HeaderBar>
-      <View style={styles.side}>
-        {leading ?? (
-          <IconButton icon="chevron-left" label="Back" size={26} onPress={navigation.goBack} />
-        )}
-      </View>
+      <View style={styles.side}>{leading ?? <BackButton onPress={navigation.goBack} />}</View>
       <View style={styles.center}>
         {Boolean(title) && (
           <AppText

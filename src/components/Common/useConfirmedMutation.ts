@@ -4,7 +4,7 @@ import type { Mutation } from '../../hooks/mutation';
 
 interface ConfirmedMutation {
   isPending: boolean;
-  requestRun: () => Promise<void>;
+  confirmAndMutate: () => Promise<void>;
 }
 
 /** Wraps `mutation` so that it runs only after the user accepts `confirmation`. */
@@ -15,9 +15,9 @@ export function useConfirmedMutation<Output>(
 ): ConfirmedMutation {
   const requestConfirmation = useConfirmation();
 
-  async function requestRun(): Promise<void> {
+  async function confirmAndMutate(): Promise<void> {
     if (await requestConfirmation(confirmation)) mutation.mutate(undefined, { onSuccess });
   }
 
-  return { isPending: mutation.isPending, requestRun };
+  return { isPending: mutation.isPending, confirmAndMutate };
 }

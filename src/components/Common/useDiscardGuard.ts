@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 
 import type { Confirmation } from './ConfirmationDialog';
 import { useConfirmation } from './ConfirmationProvider';
@@ -12,11 +12,15 @@ const DISCARD_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
-/**
- * Asks before the user leaves a form with unsaved changes, by button, gesture or Android's Back.
- * Returns `disableGuard`, to call after a successful save and before navigating away.
- */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+interface DiscardGuard {
+  /** Call it after a successful save, before navigating anywhere but back. */
+  disableGuard: () => void;
+  /** Goes back without asking about unsaved changes. */
+  closeForm: () => void;
+}
+
+/** Asks before the user leaves a form with unsaved changes, by button, gesture or Android's Back. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const isDisabledRef = useRef(false);
@@ -27,7 +31,14 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
     }
   });
 
-  return useCallback(() => {
+  function disableGuard(): void {
     isDisabledRef.current = true;
-  }, []);
+  }
+
+  function closeForm(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  return { disableGuard, closeForm };
 }

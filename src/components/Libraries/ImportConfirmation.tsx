@@ -7,10 +7,9 @@ import type { ImportLayout, ImportPreview } from '../../api/types';
 import { selectAddableRisks, useLibraryDraft } from '../../stores/libraryDraft';
 import { formatCount } from '../../utils/text';
 import { Button } from '../Common/Button';
-import { IconButton } from '../Common/IconButton';
 import { OptionSheet } from '../Common/OptionSheet';
 import { Screen, ScreenFooter } from '../Common/Screen';
-import { ScreenHeader } from '../Common/ScreenHeader';
+import { BackButton, ScreenHeader } from '../Common/ScreenHeader';
 import { useBackHandler } from '../Common/useBackHandler';
 
 interface ImportConfirmationProps {
@@ -43,12 +42,7 @@ export function ImportConfirmation({
     onImported();
   }
 
-  const header = (
-    <ScreenHeader
-      title="Import risks"
-      leading={<IconButton icon="chevron-left" label="Back" size={26} onPress={onBack} />}
-    />
-  );
+  const header = <ScreenHeader title="Import risks" leading={<BackButton onPress={onBack} />} />;
 
   const footer = (
     <ScreenFooter>

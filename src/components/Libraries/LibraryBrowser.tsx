@@ -6,14 +6,10 @@ import { LibrarySections } from './LibrarySections';
 import { useLibraries } from '../../hooks/libraries';
 import type { RootNavigation } from '../../navigation/types';
 import { Button } from '../Common/Button';
-import { IconButton } from '../Common/IconButton';
 import { QueryContent } from '../Common/QueryContent';
 import { Screen, ScreenFooter } from '../Common/Screen';
-import { ScreenHeader } from '../Common/ScreenHeader';
 import { ScreenScrollView } from '../Common/ScreenScrollView';
-import { SearchHeader } from '../Common/SearchHeader';
-
-const SEARCH_LABEL = 'Search libraries';
+import { SearchableHeader } from '../Common/SearchableHeader';
 
 interface LibraryBrowserProps {
   title: string;
@@ -26,22 +22,14 @@ export function LibraryBrowser({ title, selection }: LibraryBrowserProps): React
   const librariesQuery = useLibraries();
   const [searchText, setSearchText] = useState<string | null>(null);
 
-  const header =
-    searchText === null ? (
-      <ScreenHeader
-        title={title}
-        trailing={
-          <IconButton icon="search" label={SEARCH_LABEL} onPress={() => setSearchText('')} />
-        }
-      />
-    ) : (
-      <SearchHeader
-        label={SEARCH_LABEL}
-        value={searchText}
-        onChangeText={setSearchText}
-        onCancel={() => setSearchText(null)}
-      />
-    );
+  const header = (
+    <SearchableHeader
+      title={title}
+      searchLabel="Search libraries"
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+    />
+  );
 
   function openNewLibrary(): void {
     // A search that stayed open could hide the new library.

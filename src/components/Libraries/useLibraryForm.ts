@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
@@ -43,7 +42,6 @@ export function useLibraryForm({
   initialName,
   initialRisks,
 }: LibraryFormOptions): LibraryFormState {
-  const navigation = useNavigation();
   const { showNotice } = useNotices();
   const saveLibrary = useSaveLibrary(libraryId);
   const { risks, isEdited, loadRisks, addRisks, clearDraft } = useLibraryDraft();
@@ -52,16 +50,11 @@ export function useLibraryForm({
     values: { name: initialName },
     resetOptions: { keepDirtyValues: true },
   });
-  const disableGuard = useDiscardGuard(formState.isDirty || isEdited);
+  const { closeForm } = useDiscardGuard(formState.isDirty || isEdited);
   const handleError = useFormErrorHandler(setError, ['name']);
 
   useLayoutEffect(() => loadRisks(initialRisks), [loadRisks, initialRisks]);
   useEffect(() => clearDraft, [clearDraft]);
-
-  function closeForm(): void {
-    disableGuard();
-    navigation.goBack();
-  }
 
   function copyRisks(sourceLibrary: Library): void {
     const { addableRisks, warnings } = selectAddableRisks(

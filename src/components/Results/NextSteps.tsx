@@ -64,7 +64,7 @@ export function NextSteps({
       icon: 'lock',
       title: 'Close the round now',
       subtitle: 'Score the answers so far',
-      onPress: closeRound.requestRun,
+      onPress: closeRound.confirmAndMutate,
     });
   }
   if (steps.length === 0) return null;

@@ -5,18 +5,16 @@ import { FilterBar } from './FilterBar';
 import type { Round } from '../../api/types';
 import { spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
-import { ErrorState } from '../Common/ErrorState';
 import { RoundSelector } from '../Common/RoundSelector';
-import { Skeleton } from '../Common/Skeleton';
 import { formatSubmittedCount } from '../Reviews/reviewLabels';
 import { RiskMatrix } from './Matrix/RiskMatrix';
 import { NextSteps } from './NextSteps';
 import { hasScores } from './publicationText';
 import { OwnRatingsNotice, PublicationNotice, QueuedSubmitNotice } from './ResultsNotices';
+import { ResultsSkeleton } from './ResultsSkeleton';
 import { countFilters, NO_FILTERS } from './riskFilters';
 import type { ResultsView } from './useResultsView';
-
-export const RESULTS_SKELETON_HEIGHTS = [320, 88, 88];
+import { QueryPlaceholder } from '../Common/QueryPlaceholder';
 
 interface ResultsOverviewProps {
   view: ResultsView;
@@ -25,7 +23,7 @@ interface ResultsOverviewProps {
 
 /** Everything above the ranked list. It stays mounted across rounds and tabs, so dots can glide. */
 export function ResultsOverview({ view, onSelectRound }: ResultsOverviewProps): ReactElement {
-  const { review, round, tab, results, entries, visibleEntries, error } = view;
+  const { review, round, tab, results, entries, visibleEntries } = view;
   const filterCount = countFilters(view.filters);
   const canFilter =
     tab === 'team' && results !== undefined && (hasScores(results) || filterCount > 0);
@@ -47,11 +45,7 @@ export function ResultsOverview({ view, onSelectRound }: ResultsOverviewProps): 
           <RiskMatrix entries={visibleEntries} onSelect={view.openDot} />
         ) : (
           <View style={styles.placeholder}>
-            {error ? (
-              <ErrorState error={error} onRetry={view.refetch} />
-            ) : (
-              <Skeleton cardHeights={RESULTS_SKELETON_HEIGHTS} />
-            )}
+            <QueryPlaceholder query={view} skeleton={<ResultsSkeleton />} />
           </View>
         )}
       </View>
@@ -98,6 +92,6 @@ function TabGuidance({ view }: { view: ResultsView }): ReactElement | null {
 const styles = StyleSheet.create({
   withoutFilterBar: { paddingBottom: spacing.md },
   sections: { gap: spacing.md },
-  // Cancels the screen padding that ErrorState and Skeleton bring with them.
+  // Cancels the screen padding that QueryPlaceholder adds.
   placeholder: { margin: -spacing.lg },
 });

@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -27,22 +26,15 @@ export function EditReviewForm({ review }: { review: Review }): ReactElement {
       description: review.description,
     },
   });
-  const disableGuard = useDiscardGuard(
+  const { closeForm } = useDiscardGuard(
     formState.isDirty || isOwnerFacilitating !== review.isOwnerFacilitating,
   );
   const handleError = useFormErrorHandler(setError, ['title', 'description']);
-  const navigation = useNavigation();
 
   const submitForm = handleSubmit((values) =>
     updateReview.mutate(
       { ...values, isOwnerFacilitating },
-      {
-        onSuccess: () => {
-          disableGuard();
-          navigation.goBack();
-        },
-        onError: handleError,
-      },
+      { onSuccess: closeForm, onError: handleError },
     ),
   );
 

@@ -53,7 +53,7 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
           variant="outline"
           isLoading={declineInvitation.isPending}
           isDisabled={acceptInvitation.isPending}
-          onPress={declineInvitation.requestRun}
+          onPress={declineInvitation.confirmAndMutate}
         />
         <Button
           label="Accept"

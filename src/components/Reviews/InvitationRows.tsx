@@ -86,7 +86,7 @@ export function InvitationRow({ review, member, email }: InvitationRowProps): Re
           label: 'Withdraw invitation',
           icon: 'user-x',
           isDestructive: true,
-          onPress: withdrawInvitation.requestRun,
+          onPress: withdrawInvitation.confirmAndMutate,
         },
       ]}
     />

@@ -6,6 +6,7 @@ import { SavingSpinner } from './SavingSpinner';
 import type { Member, Review } from '../../api/types';
 import { useRemoveMember } from '../../hooks/members';
 import { sizes } from '../../theme';
+import { formatMemberName } from '../../utils/members';
 import { AppText } from '../Common/AppText';
 import { Avatar } from '../Common/Avatar';
 import { Badge } from '../Common/Badge';
@@ -41,7 +42,7 @@ function MemberMenu({ review, member }: MemberMenuProps): ReactElement {
           label: 'Remove from review',
           icon: 'user-x',
           isDestructive: true,
-          onPress: removeMember.requestRun,
+          onPress: removeMember.confirmAndMutate,
         },
       ]}
     />
@@ -55,11 +56,10 @@ interface MemberRowProps extends MemberMenuProps {
 
 export function MemberRow({ review, member, hasMenuColumn }: MemberRowProps): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
-  const name = member.displayName ?? '';
   const roleLabel = member.role === 'owner' ? 'Owner' : undefined;
   const rowProps = {
-    leading: <Avatar name={name} />,
-    title: member.isCurrentUser ? `${name} (you)` : name,
+    leading: <Avatar name={member.displayName ?? ''} />,
+    title: formatMemberName(member),
     action: hasMenuColumn && (
       <View style={styles.menu}>
         {!member.isCurrentUser && <MemberMenu review={review} member={member} />}

@@ -27,6 +27,10 @@ export function RemindButton({ review }: { review: Review }): ReactElement | nul
   if (remindMembers.isPending) return <Badge label="Sending…" icon="bell" />;
   if (hasRecentReminder(currentRound)) return <Badge label="Reminded" icon="bell" />;
   return (
-    <LinkButton label={`Remind ${recipientCount}`} icon="bell" onPress={remindMembers.requestRun} />
+    <LinkButton
+      label={`Remind ${recipientCount}`}
+      icon="bell"
+      onPress={remindMembers.confirmAndMutate}
+    />
   );
 }

@@ -73,20 +73,24 @@ export function ReviewMenu({ review }: { review: Review }): ReactElement {
         canUnlockSubmissions && {
           label: 'Reopen round',
           icon: 'unlock',
-          onPress: reopenRound.requestRun,
+          onPress: reopenRound.confirmAndMutate,
         },
-        canManage && { label: 'Reset join code', icon: 'hash', onPress: resetJoinCode.requestRun },
+        canManage && {
+          label: 'Reset join code',
+          icon: 'hash',
+          onPress: resetJoinCode.confirmAndMutate,
+        },
         canManage && {
           label: 'Archive review',
           icon: 'archive',
           isDestructive: true,
-          onPress: archiveReview.requestRun,
+          onPress: archiveReview.confirmAndMutate,
         },
         review.role === 'participant' && {
           label: 'Leave review',
           icon: 'log-out',
           isDestructive: true,
-          onPress: leaveReview.requestRun,
+          onPress: leaveReview.confirmAndMutate,
         },
       ]}
     />

@@ -31,7 +31,7 @@ export function RoundFooter({ review }: { review: Review }): ReactElement {
         variant="text"
         isLoading={changeStatus.isPending}
         isDisabled={startNextRound.isPending}
-        onPress={changeStatus.requestRun}
+        onPress={changeStatus.confirmAndMutate}
       />
       {review.cadence !== 'none' && (
         <PairedButton
@@ -40,7 +40,7 @@ export function RoundFooter({ review }: { review: Review }): ReactElement {
           variant="text"
           isLoading={startNextRound.isPending}
           isDisabled={changeStatus.isPending}
-          onPress={startNextRound.requestRun}
+          onPress={startNextRound.confirmAndMutate}
         />
       )}
     </ScreenFooter>

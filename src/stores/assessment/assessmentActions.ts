@@ -4,6 +4,7 @@ import type { Assessment } from './assessment';
 import type { ResponseInput, Risk, RiskInput } from '../../api/types';
 import { MAX_RISK_COUNT } from '../../config/limits';
 import { getTitleKey } from '../../utils/riskTitles';
+import { formatNumber } from '../../utils/text';
 import type { WritePayload } from '../queue/pendingWrites';
 import type { QueueContext } from '../queue/queueContext';
 import { MAX_PENDING_WRITE_COUNT } from '../queue/queueStore';
@@ -15,8 +16,8 @@ const MESSAGES = {
   unknownRisk: 'This risk is no longer in the deck.',
   ratingRequired: 'Rate every relevant risk before you submit.',
   duplicateTitle: 'This review already has a risk with this title.',
-  deckFull: `A review can have up to ${MAX_RISK_COUNT.toLocaleString('en-GB')} risks.`,
-  queueFull: `This phone can hold ${MAX_PENDING_WRITE_COUNT.toLocaleString('en-GB')} unsent changes. Go online to send them first.`,
+  deckFull: `A review can have up to ${formatNumber(MAX_RISK_COUNT)} risks.`,
+  queueFull: `This phone can hold ${formatNumber(MAX_PENDING_WRITE_COUNT)} unsent changes. Go online to send them first.`,
 };
 
 export type AddRiskResult =

@@ -4,6 +4,7 @@ import { queryKeys } from './queryKeys';
 import { applyServerChange, removeListItem, upsertItem } from './queryUpdates';
 import { patchReviewSummary } from './reviewUpdates';
 import type { Action } from '../../api/types';
+import { getCurrentMember } from '../../utils/members';
 
 const LATEST_DATE = '9999-12-31';
 
@@ -19,7 +20,7 @@ function compareActions(first: Action, second: Action): number {
 function updateAssignedActionCount(queryClient: QueryClient, reviewId: string): void {
   const actions = queryClient.getQueryData(queryKeys.actions(reviewId));
   const review = queryClient.getQueryData(queryKeys.review(reviewId));
-  const member = review?.members.find(({ isCurrentUser }) => isCurrentUser);
+  const member = review && getCurrentMember(review);
   if (!actions || !member) return;
 
   const assignedActionCount = actions.filter(

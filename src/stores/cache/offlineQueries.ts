@@ -9,6 +9,7 @@ import { fetchOwnResponses } from '../../api/responses';
 import { fetchReview } from '../../api/reviews';
 import { fetchDeck } from '../../api/rounds';
 import type { OwnResponses, Review, Risk } from '../../api/types';
+import { getCurrentMember } from '../../utils/members';
 
 // A deck is large, and is invalidated as soon as its round's riskCount changes.
 const DECK_STALE_TIME_MS = 10 * 60_000;
@@ -34,7 +35,7 @@ export function getReviewQuery(
     async queryFn() {
       const review = await fetchReview(client, reviewId);
       invalidateChangedAssessment(queryClient, review.currentRound);
-      if (review.members.find(({ isCurrentUser }) => isCurrentUser)?.status === 'submitted') {
+      if (getCurrentMember(review)?.status === 'submitted') {
         invalidateSubmittedDrafts(queryClient, review.currentRound.id);
       }
       return review;

@@ -11,31 +11,24 @@ import { useDiscardGuard } from '../../components/Common/useDiscardGuard';
 import { useFormErrorHandler } from '../../components/Common/useFormErrorHandler';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../config/limits';
 import { useCurrentUser, useUpdateUser } from '../../hooks/session';
-import type { ScreenProps } from '../../navigation/types';
 import { createRequiredTextSchema } from '../../utils/formSchemas';
 
 const displayNameSchema = z.object({
   displayName: createRequiredTextSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter your name.'),
 });
 
-export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): ReactElement {
+export function DisplayNameScreen(): ReactElement {
   const user = useCurrentUser();
   const updateUser = useUpdateUser();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(displayNameSchema),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useDiscardGuard(formState.isDirty);
   const handleError = useFormErrorHandler(setError, ['displayName']);
 
   const submitForm = handleSubmit((values) =>
-    updateUser.mutate(values, {
-      onSuccess: () => {
-        disableGuard();
-        navigation.goBack();
-      },
-      onError: handleError,
-    }),
+    updateUser.mutate(values, { onSuccess: closeForm, onError: handleError }),
   );
 
   return (

@@ -10,19 +10,18 @@ import { ImportConfirmation } from '../../components/Libraries/ImportConfirmatio
 import { ImportSourceForm } from '../../components/Libraries/ImportSourceForm';
 import { usePreviewImport } from '../../hooks/libraries';
 import { useNotices } from '../../hooks/notices';
-import type { ScreenProps } from '../../navigation/types';
 
 interface LoadedImport {
   source: ImportSource;
   preview: ImportPreview;
 }
 
-export function ImportRisksScreen({ navigation }: ScreenProps<'ImportRisks'>): ReactElement {
+export function ImportRisksScreen(): ReactElement {
   const previewImport = usePreviewImport();
   const { showError } = useNotices();
   const [pastedText, setPastedText] = useState('');
   const [loadedImport, setLoadedImport] = useState<LoadedImport>();
-  const disableGuard = useDiscardGuard(pastedText !== '' || loadedImport !== undefined);
+  const { closeForm } = useDiscardGuard(pastedText !== '' || loadedImport !== undefined);
 
   function loadPreview(request: ImportRequest, onError?: (error: unknown) => void): void {
     previewImport.mutate(request, {
@@ -41,10 +40,7 @@ export function ImportRisksScreen({ navigation }: ScreenProps<'ImportRisks'>): R
           previewImport.reset();
           setLoadedImport(undefined);
         }}
-        onImported={() => {
-          disableGuard();
-          navigation.goBack();
-        }}
+        onImported={closeForm}
       />
     );
   }

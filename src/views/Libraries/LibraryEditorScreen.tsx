@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Risk } from '../../api/types';
-import { ErrorState } from '../../components/Common/ErrorState';
-import { Screen } from '../../components/Common/Screen';
-import { ScreenHeader } from '../../components/Common/ScreenHeader';
-import { Skeleton } from '../../components/Common/Skeleton';
+import { PlaceholderScreen } from '../../components/Common/PlaceholderScreen';
 import { LibraryForm } from '../../components/Libraries/LibraryForm';
 import { getCopyName } from '../../components/Libraries/useLibraryForm';
 import { useLibrary } from '../../hooks/libraries';
@@ -14,7 +11,8 @@ const NO_RISKS: Risk[] = [];
 
 export function LibraryEditorScreen({ route }: ScreenProps<'LibraryEditor'>): ReactElement {
   const { libraryId, sourceLibraryId = libraryId } = route.params;
-  const { data: library, error, refetch } = useLibrary(sourceLibraryId);
+  const libraryQuery = useLibrary(sourceLibraryId);
+  const library = libraryQuery.data;
   const title = libraryId ? 'Edit library' : 'New library';
 
   if (!sourceLibraryId) {
@@ -23,13 +21,7 @@ export function LibraryEditorScreen({ route }: ScreenProps<'LibraryEditor'>): Re
     );
   }
 
-  if (!library) {
-    return (
-      <Screen header={<ScreenHeader title={title} />}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
-      </Screen>
-    );
-  }
+  if (!library) return <PlaceholderScreen title={title} query={libraryQuery} />;
 
   return (
     <LibraryForm

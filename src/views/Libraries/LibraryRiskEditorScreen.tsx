@@ -13,10 +13,7 @@ import { useLibraryDraft } from '../../stores/libraryDraft';
 import { riskSchema } from '../../utils/formSchemas';
 import { getTitleKey } from '../../utils/riskTitles';
 
-export function LibraryRiskEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'LibraryRiskEditor'>): ReactElement {
+export function LibraryRiskEditorScreen({ route }: ScreenProps<'LibraryRiskEditor'>): ReactElement {
   const { riskId } = route.params;
   const { risks, addRisks, updateRisk } = useLibraryDraft();
   const {
@@ -29,7 +26,7 @@ export function LibraryRiskEditorScreen({
     defaultValues: { title, description, category },
   });
   const { showNotice } = useNotices();
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { closeForm } = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit((values) => {
     const titleKey = getTitleKey(values.title);
@@ -45,8 +42,7 @@ export function LibraryRiskEditorScreen({
       addRisks([values]);
       showNotice('Added at the end of the list.');
     }
-    disableGuard();
-    navigation.goBack();
+    closeForm();
   });
 
   return (

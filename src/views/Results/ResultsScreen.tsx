@@ -1,28 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '../../components/Common/ErrorState';
-import { Screen } from '../../components/Common/Screen';
-import { ScreenHeader } from '../../components/Common/ScreenHeader';
-import { Skeleton } from '../../components/Common/Skeleton';
-import { RESULTS_SKELETON_HEIGHTS } from '../../components/Results/ResultsOverview';
+import { PlaceholderScreen } from '../../components/Common/PlaceholderScreen';
+import { ResultsSkeleton } from '../../components/Results/ResultsSkeleton';
 import { ReviewResults } from '../../components/Results/ReviewResults';
 import { useReview } from '../../hooks/reviews';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactElement {
   const { reviewId, roundId } = route.params;
-  const { data: review, error, refetch } = useReview(reviewId);
+  const reviewQuery = useReview(reviewId);
+  const review = reviewQuery.data;
 
   if (!review) {
-    return (
-      <Screen header={<ScreenHeader title="Results" />}>
-        {error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <Skeleton cardHeights={RESULTS_SKELETON_HEIGHTS} />
-        )}
-      </Screen>
-    );
+    return <PlaceholderScreen title="Results" query={reviewQuery} skeleton={<ResultsSkeleton />} />;
   }
 
   return (

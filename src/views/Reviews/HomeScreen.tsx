@@ -7,7 +7,7 @@ import { PairedButton } from '../../components/Common/PairedButton';
 import { QueryContent } from '../../components/Common/QueryContent';
 import { Screen, ScreenFooter } from '../../components/Common/Screen';
 import { ScreenScrollView } from '../../components/Common/ScreenScrollView';
-import { SearchHeader } from '../../components/Common/SearchHeader';
+import { SearchBar } from '../../components/Common/SearchBar';
 import { Skeleton } from '../../components/Common/Skeleton';
 import { HomeHeader } from '../../components/Reviews/HomeHeader';
 import { buildHomeItems } from '../../components/Reviews/homeItems';
@@ -61,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         )}
       </HomeHeader>
     ) : (
-      <SearchHeader
+      <SearchBar
         label={SEARCH_LABEL}
         value={searchText}
         onChangeText={setSearchText}

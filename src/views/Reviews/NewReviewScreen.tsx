@@ -38,7 +38,7 @@ export function NewReviewScreen({ navigation, route }: ScreenProps<'NewReview'>)
     defaultValues: { title: '', cadence: 'none', description: '' },
   });
   const { isDirty, isSubmitting } = formState;
-  const disableGuard = useDiscardGuard(
+  const { disableGuard } = useDiscardGuard(
     isDirty || type !== DEFAULT_TYPE || pickedLibraryId !== undefined,
   );
   const handleError = useFormErrorHandler(setError, ['title', 'description']);

@@ -7,7 +7,7 @@ import { InputBox } from './TextField';
 import { useBackHandler } from './useBackHandler';
 import { spacing } from '../../theme';
 
-interface SearchHeaderProps {
+interface SearchBarProps {
   label: string;
   value: string;
   onChangeText: (value: string) => void;
@@ -15,12 +15,7 @@ interface SearchHeaderProps {
 }
 
 /** Replaces a screen's header while the user searches. */
-export function SearchHeader({
-  label,
-  value,
-  onChangeText,
-  onCancel,
-}: SearchHeaderProps): ReactElement {
+export function SearchBar({ label, value, onChangeText, onCancel }: SearchBarProps): ReactElement {
   useBackHandler(onCancel);
 
   return (
