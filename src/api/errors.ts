@@ -55,6 +55,11 @@ export function hasErrorCode(error: unknown, errorCode: ApiErrorCode): boolean {
   return error instanceof ApiError && error.errorCode === errorCode;
 }
 
+/** The resource was deleted or the user lost access. A gateway's own 404 is a connection error. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found');
+}
+
 /** A server without its database is as unusable as one that does not answer. */
 export function isServerUnavailable(error: unknown): boolean {
   return (

@@ -1,6 +1,6 @@
+import { isAccessError } from '../../api/errors';
 import { useAssessment, type AssessmentQuery } from '../../hooks/assessment';
 import { useLiveRound } from '../../hooks/liveRound';
-import { isAccessError } from '../Common/ErrorState';
 
 /**
  * `useAssessment`, updated when a colleague adds a risk or the owner closes or reopens the round.

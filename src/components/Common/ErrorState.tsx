@@ -4,12 +4,8 @@ import type { ReactElement } from 'react';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScreenScrollView } from './ScreenScrollView';
-import { ApiError, getErrorMessage } from '../../api/errors';
+import { getErrorMessage, isAccessError } from '../../api/errors';
 import { useIsOffline } from '../../hooks/connectivity';
-
-export function isAccessError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
-}
 
 interface ErrorStateProps {
   error: unknown;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { isAccessError } from './ErrorState';
 import { QueryPlaceholder } from './QueryPlaceholder';
+import { isAccessError } from '../../api/errors';
 
 interface QueryState<Data> {
   data: Data | undefined;

@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { hasErrorCode } from '../../api/errors';
+import { isAccessError } from '../../api/errors';
 
 const DEFAULT_STALE_TIME_MS = 5_000;
 // A finished mutation holds its input, such as a sign-in code or a whole library.
@@ -25,8 +25,8 @@ export function createQueryClient(onMutationError: (error: Error) => void): Quer
     },
     queryCache: new QueryCache({
       onError(error, query) {
-        // The resource was deleted or the user lost access, so its cached copy must not be shown.
-        if (hasErrorCode(error, 'not_found')) query.setState({ data: undefined });
+        // Otherwise the cached copy would still show offline.
+        if (isAccessError(error)) query.setState({ data: undefined });
       },
     }),
     mutationCache: new MutationCache({

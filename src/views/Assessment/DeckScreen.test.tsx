@@ -181,3 +181,14 @@ test('closing the round replaces the open deck', async () => {
   expect(screen.getByText('Round closed')).toBeOnTheScreen();
   expect(screen.queryByTestId('top-card')).toBeNull();
 });
+
+test('a gateway’s 404 leaves the cached deck usable', async () => {
+  const { api } = await renderRoundScreen('Deck');
+
+  api.onGet('/reviews/review-1').reply(404, '404 page not found');
+  api.streams.endAll();
+  await advanceTime(1000);
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(getTopCard()).toHaveTextContent(/Budget overrun/);
+});

@@ -57,6 +57,15 @@ test('"Try again" loads the reviews after a failure', async () => {
   expect(screen.getByText('Q3 Project')).toBeOnTheScreen();
 });
 
+test('a gateway’s 404 leaves the cached reviews listed', async () => {
+  const { api } = await renderReviewScreen('Home');
+  api.onGet('/reviews').reply(404, '404 page not found');
+
+  await pullToRefresh();
+
+  expect(screen.getByText('Q3 Project')).toBeOnTheScreen();
+});
+
 test('pulling an empty Home down loads a new invitation', async () => {
   const { api } = await renderApp();
   api.onGet('/invitations').reply(200, [createInvitation()]);
