@@ -2,28 +2,20 @@ import type { components } from './schema';
 
 type Schemas = components['schemas'];
 
-export type ActionAssignee = Schemas['ActionAssignee'];
 export type Action = Schemas['ActionDetail'];
 export type ActionInput = Schemas['ActionInput'];
 export type ActionUpdate = Schemas['ActionUpdate'];
 export type BuiltInKey = Schemas['BuiltInKey'];
 export type Cadence = Schemas['Cadence'];
-export type Distribution = Schemas['Distribution'];
-export type EmailStatus = Schemas['EmailStatus'];
 export type ErrorBody = Schemas['ErrorBody'];
 export type ErrorCode = Schemas['ErrorCode'];
-export type ImportColumn = Schemas['ImportColumn'];
 export type ImportPreview = Schemas['ImportPreview'];
-export type ImportRow = Schemas['ImportRow'];
 export type ImportedRisk = Schemas['ImportedRisk'];
 export type Invitation = Schemas['Invitation'];
 export type Library = Schemas['LibraryDetail'];
 export type LibraryInput = Schemas['LibraryInput'];
 export type LibrarySummary = Schemas['LibrarySummary'];
-export type MatrixCell = Schemas['MatrixCell'];
 export type Member = Schemas['Member'];
-export type MemberRole = Schemas['MemberRole'];
-export type MemberStatus = Schemas['MemberStatus'];
 export type OwnResponse = Schemas['OwnResponse'];
 export type OwnResponses = Schemas['OwnResponses'];
 export type ResponseInput = Schemas['ResponseInput'];

@@ -4,12 +4,12 @@ import { useSyncExternalStore } from 'react';
 import { useAccount } from './dataLayer';
 import { useReview } from './reviews';
 import { useDeck } from './rounds';
-import type { Assessment, RefusedAnswer, SubmissionStatus } from '../stores/assessment/assessment';
+import type { Assessment, SubmissionStatus } from '../stores/assessment/assessment';
 import type { AssessmentActions } from '../stores/assessment/assessmentActions';
 import { getResponsesQuery } from '../stores/cache/offlineQueries';
 import { getLastAnsweredRoundId } from '../stores/cache/reviewUpdates';
 
-export type { Assessment, AssessmentActions, RefusedAnswer, SubmissionStatus };
+export type { Assessment, AssessmentActions, SubmissionStatus };
 
 export interface AssessmentQuery {
   data: Assessment | undefined;

@@ -47,7 +47,7 @@ export const useLibraryDraft = create<LibraryDraft>((set) => {
   };
 });
 
-export interface AddableRisks {
+interface AddableRisks {
   addableRisks: RiskContent[];
   /** One sentence for each candidate that is left out. */
   warnings: string[];

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAssigneeLabel, listAssignableMembers } from './assignees';
 import type { Member } from '../../api/types';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { matchesSearch } from '../../utils/text';
 import { Avatar } from '../Common/Avatar';
 import { EmptyState } from '../Common/EmptyState';
@@ -18,7 +18,6 @@ import { InputBox } from '../Common/TextField';
 import { useBackHandler } from '../Common/useBackHandler';
 
 const TITLE = 'Assign to';
-const AVATAR_SIZE = 36;
 const MIN_SEARCHABLE_MEMBER_COUNT = 8;
 
 interface AssigneePickerProps {
@@ -104,7 +103,7 @@ export function AssigneePicker({
 }
 
 function AssigneeAvatar({ name }: { name: string | null | undefined }): ReactElement {
-  if (name) return <Avatar name={name} size={AVATAR_SIZE} />;
+  if (name) return <Avatar name={name} />;
   return (
     <View style={styles.unassignedIcon}>
       <Icon name="user-x" color="secondaryText" />
@@ -114,5 +113,5 @@ function AssigneeAvatar({ name }: { name: string | null | undefined }): ReactEle
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  unassignedIcon: { width: AVATAR_SIZE, alignItems: 'center' },
+  unassignedIcon: { width: sizes.avatar, alignItems: 'center' },
 });

@@ -5,7 +5,7 @@ import type { CategoryAppearance } from './categoryAppearance';
 import { spacing } from '../../theme';
 import { AppText } from '../Common/AppText';
 import { Badge } from '../Common/Badge';
-import { Cover } from '../Common/Cover';
+import { Cover, COVER_PATTERN_SIZE } from '../Common/Cover';
 import { Icon } from '../Common/Icon';
 import { useIsShortScreen } from '../Common/useIsShortScreen';
 
@@ -64,8 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   compactCover: { justifyContent: 'flex-end', padding: spacing.lg },
-  // The cover's pattern ends at this height.
-  tallCover: { flexGrow: 1, maxHeight: 240 },
+  tallCover: { flexGrow: 1, maxHeight: COVER_PATTERN_SIZE },
   coverContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   coverBadge: { flex: 1, alignItems: 'flex-start' },
   body: {

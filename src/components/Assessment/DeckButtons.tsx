@@ -8,7 +8,6 @@ import { Icon } from '../Common/Icon';
 import { Touchable } from '../Common/Touchable';
 import { useIsShortScreen } from '../Common/useIsShortScreen';
 
-const DISC_SIZE = 64;
 const ICON_SIZE_RATIO = 0.46;
 const VARIANTS = {
   notRelevant: { label: 'Not relevant', icon: 'x', iconColor: 'text', scale: 1 },
@@ -40,7 +39,7 @@ interface DeckButtonProps {
 
 function DeckButton({ variant, onPress }: DeckButtonProps): ReactElement {
   const { label, icon, iconColor, scale } = VARIANTS[variant];
-  const fullSize = useIsShortScreen() ? sizes.control : DISC_SIZE;
+  const fullSize = useIsShortScreen() ? sizes.control : sizes.deckButton;
   const size = fullSize * scale;
   const sizeStyle = { width: size, height: size, marginVertical: (fullSize - size) / 2 };
 

@@ -30,7 +30,11 @@ export function DeckSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { flex: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: sizes.touchTarget },
-  progress: { height: 6, borderRadius: radii.round, backgroundColor: colors.panel },
+  progress: {
+    height: sizes.progressBarHeight,
+    borderRadius: radii.round,
+    backgroundColor: colors.panel,
+  },
   card: {
     flex: 1,
     maxHeight: 450,
@@ -48,6 +52,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-evenly',
     paddingVertical: spacing.md,
   },
-  button: { width: 64, aspectRatio: 1, borderRadius: radii.round, backgroundColor: colors.card },
+  button: {
+    width: sizes.deckButton,
+    aspectRatio: 1,
+    borderRadius: radii.round,
+    backgroundColor: colors.card,
+  },
   undoButton: { width: 48 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, maxFontScales, radii } from '../../theme';
+import { colors, maxFontScales, radii, sizes } from '../../theme';
 import { BAND_LABELS, getBand } from '../../utils/scales';
 import { AppText } from '../Common/AppText';
 import { ScoreBadge } from '../Common/ScoreBadge';
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 62,
+    width: sizes.scoreBadgeWidth,
     height: 45,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs + 2,
-    borderRadius: radii.control - 2,
+    borderRadius: radii.segment,
   },
   column: { flex: 1 },
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.md },

@@ -6,7 +6,7 @@ import { colors, maxFontScales, typography, type ColorName, type TextVariant } f
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({

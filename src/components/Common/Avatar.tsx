@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
-import { colors, radii } from '../../theme';
+import { colors, radii, sizes } from '../../theme';
 import { getInitials } from '../../utils/text';
 
 const INITIALS_SIZE_RATIO = 0.36;
@@ -12,7 +12,7 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ name, size = 36 }: AvatarProps): ReactElement {
+export function Avatar({ name, size = sizes.avatar }: AvatarProps): ReactElement {
   const initialsStyle = { fontSize: size * INITIALS_SIZE_RATIO, lineHeight: size / 2 };
 
   return (

@@ -14,7 +14,7 @@ const LABEL_COLORS = {
   offline: 'onFill',
 } satisfies Record<string, ColorName>;
 
-export type BadgeTone = keyof typeof LABEL_COLORS;
+type BadgeTone = keyof typeof LABEL_COLORS;
 
 interface BadgeProps {
   label: string;

@@ -7,7 +7,7 @@ import { colors, coverGradients, type CoverGradientName } from '../../theme';
 
 const TILE_PITCH = 36;
 const TILES_PER_SIDE = 8;
-const PATTERN_SIZE = 240;
+export const COVER_PATTERN_SIZE = 240;
 const ROUNDED_TILE = 'h18q6 0 6 6v18q0 6 -6 6h-18q-6 0 -6 -6v-18q0 -6 6 -6z';
 
 // One path for all tiles: each SVG element is a native view.
@@ -30,7 +30,7 @@ export function Cover({ gradient, style, children, ...viewProps }: CoverProps): 
     <View style={[styles.cover, { backgroundColor: startColor }, style]} {...viewProps}>
       <GradientFill startColor={startColor} endColor={endColor} endPoint={{ x: 1, y: 0.4 }} />
       <View aria-hidden style={styles.pattern}>
-        <Svg width={PATTERN_SIZE} height={PATTERN_SIZE}>
+        <Svg width={COVER_PATTERN_SIZE} height={COVER_PATTERN_SIZE}>
           <Defs>
             <LinearGradient id={tilesId} x1="0" y1="0" x2="1" y2="0">
               <Stop offset="0" stopColor={colors.text} stopOpacity={0} />

@@ -17,7 +17,7 @@ const ANCHOR_ICONS = {
   row: { icon: 'more-vertical', size: 20, color: 'secondaryText' },
 } as const;
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon: IconName;
   onPress: () => void;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { colors, radii } from '../../theme';
+import { colors, radii, sizes } from '../../theme';
 
 interface ProgressBarProps {
   /** The accessible name. */
@@ -30,6 +30,10 @@ export function ProgressBar({ label, value, total }: ProgressBarProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: radii.round, backgroundColor: colors.panel },
+  track: {
+    height: sizes.progressBarHeight,
+    borderRadius: radii.round,
+    backgroundColor: colors.panel,
+  },
   fill: { height: '100%', borderRadius: radii.round, backgroundColor: colors.primary },
 });

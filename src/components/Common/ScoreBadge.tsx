@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import type { RiskBand } from '../../api/types';
-import { bandColors, maxFontScales, radii, spacing } from '../../theme';
+import { bandColors, maxFontScales, radii, sizes, spacing } from '../../theme';
 import { BAND_LABELS } from '../../utils/scales';
 
 interface ScoreBadgeProps {
@@ -33,7 +33,7 @@ export function ScoreBadge({ score, band }: ScoreBadgeProps): ReactElement {
 const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
-    minWidth: 62,
+    minWidth: sizes.scoreBadgeWidth,
     padding: spacing.xs,
     borderRadius: radii.control,
   },

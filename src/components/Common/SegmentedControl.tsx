@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.control - 2,
+    borderRadius: radii.segment,
   },
   selected: { backgroundColor: colors.primary },
 });

@@ -8,7 +8,7 @@ import type { Member, Review } from '../../api/types';
 import { useResendInvite } from '../../hooks/invitations';
 import { useRemoveMember } from '../../hooks/members';
 import { useNotices } from '../../hooks/notices';
-import { colors, radii } from '../../theme';
+import { colors, radii, sizes } from '../../theme';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../Common/AppText';
 import { Badge } from '../Common/Badge';
@@ -16,8 +16,6 @@ import { Icon } from '../Common/Icon';
 import { ListRow } from '../Common/ListRow';
 import { OverflowMenu } from '../Common/OverflowMenu';
 import { useConfirmedMutation } from '../Common/useConfirmedMutation';
-
-const ICON_DISC_SIZE = 36;
 
 function InvitationIcon({ hasFailed = false }: { hasFailed?: boolean }): ReactElement {
   return (
@@ -120,8 +118,8 @@ export function OtherInvitationsRow({ count }: { count: number }): ReactElement 
 
 const styles = StyleSheet.create({
   disc: {
-    width: ICON_DISC_SIZE,
-    height: ICON_DISC_SIZE,
+    width: sizes.avatar,
+    height: sizes.avatar,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

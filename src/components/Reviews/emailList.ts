@@ -9,7 +9,7 @@ const TOKEN_PATTERN = /<[^<>]*>|<?[^\s<]+/g;
 const PUNCTUATION_PATTERN = /^[\s<(["'“‘]*(mailto:)?|[\s>)\]"'”’.]+$/g;
 const MAX_NAMED_ENTRY_COUNT = 10;
 
-export interface EmailList {
+interface EmailList {
   /** Distinct and in lower case. */
   emails: string[];
   /** As they were typed. */

@@ -16,7 +16,7 @@ import {
  */
 export type SubmissionStatus = 'draft' | 'queued' | 'submitted' | 'changed';
 
-export interface RefusedAnswer {
+interface RefusedAnswer {
   risk: Risk;
   response: RiskResponse;
 }

@@ -5,7 +5,7 @@ const MAX_CHUNK_LENGTH = 500_000;
 const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 
 /** Stores strings of any length, each under the keys `<keyPrefix><name>#<chunk index>`. */
-export interface ChunkedStorage {
+interface ChunkedStorage {
   /** Returns the values by name. Call it before any write. */
   readAll: () => Promise<Map<string, string>>;
   writeValue: (name: string, value: string) => Promise<void>;

@@ -54,7 +54,9 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactEle
             Check your email
           </AppText>
           <View>
-            <AppText color="secondaryText">Enter the 6-digit code we sent to</AppText>
+            <AppText color="secondaryText">
+              Enter the {SIGN_IN_CODE_LENGTH}-digit code we sent to
+            </AppText>
             <AppText variant="bodyStrong">{email}</AppText>
           </View>
           <CodeInput
