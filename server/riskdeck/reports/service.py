@@ -73,7 +73,7 @@ async def _load_round_with_results(session: AsyncSession, round_id: UUID) -> tup
 
 
 def _build_risk(result: RiskResult, risk: Risk) -> ReportRisk:
-    return ReportRisk(**dict(result), description=risk.description, category=risk.category)
+    return ReportRisk(**vars(result), description=risk.description, category=risk.category)
 
 
 def _build_action(action: ActionDetail) -> ReportAction:

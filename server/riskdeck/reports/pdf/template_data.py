@@ -59,7 +59,7 @@ def _serialize_matrix(report: Report) -> JsonObject:
     return {
         "width": matrix_layout.GRID_WIDTH,
         "height": matrix_layout.GRID_HEIGHT,
-        "shapes": [asdict(shape) for shape in matrix_layout.build_cells() + dots],
+        "shapes": [vars(shape) for shape in matrix_layout.build_cells() + dots],
         "key": [asdict(entry) for entry in build_key(dots)],
         "likelihood_labels": wording.LIKELIHOOD_LABELS,
         "impact_labels": wording.IMPACT_LABELS,
