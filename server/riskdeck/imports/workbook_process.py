@@ -8,22 +8,16 @@ a memory limit, protects the server. This module avoids the web stack's imports 
 import json
 import sys
 from dataclasses import asdict
-from enum import IntEnum
 from io import BytesIO
 
 from python_calamine import CalamineError, CalamineWorkbook, SheetVisibleEnum
 
+from riskdeck.imports.exit_codes import ExitCode
 from riskdeck.imports.sheets import Row, Sheet, create_sheet
 
 MAX_MEMORY_SIZE = 256 * 1024 * 1024
 
 CellRange = tuple[tuple[int, int], tuple[int, int]]
-
-
-class ExitCode(IntEnum):
-    SUCCESS = 0
-    UNREADABLE = 10
-    TOO_LARGE = 11
 
 
 def convert_workbook() -> ExitCode:

@@ -11,13 +11,14 @@ from pydantic import TypeAdapter
 
 from riskdeck.body_limit import MEGABYTE
 from riskdeck.errors import ApiError, ErrorCode
-from riskdeck.imports import workbook_process
+from riskdeck.imports.exit_codes import ExitCode
 from riskdeck.imports.sheets import Sheet
-from riskdeck.imports.workbook_process import ExitCode
 
 MAX_UNPACKED_SIZE = 50 * MEGABYTE
 TIMEOUT_SECONDS = 10
 PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[2]
+# Not imported, so that calamine stays out of the server's memory.
+PROCESS_MODULE_NAME = "riskdeck.imports.workbook_process"
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of XLS files and of encrypted XLSX files.
@@ -47,7 +48,7 @@ def read_workbook(content: bytes) -> list[Sheet]:
         check_unpacked_size(content)
     try:
         process = subprocess.run(
-            [sys.executable, "-m", workbook_process.__name__],
+            [sys.executable, "-m", PROCESS_MODULE_NAME],
             cwd=PACKAGE_PARENT_DIRECTORY,
             input=content,
             capture_output=True,

@@ -1,0 +1,9 @@
+from enum import IntEnum
+
+
+class ExitCode(IntEnum):
+    """The outcomes of `workbook_process`."""
+
+    SUCCESS = 0
+    UNREADABLE = 10
+    TOO_LARGE = 11
