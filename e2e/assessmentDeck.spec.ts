@@ -136,18 +136,18 @@ test('a card with long text scrolls, and then swipes', async ({ openApp }) => {
   await expect(getTopCard(page)).toContainText('Supplier fails');
 });
 
-test('a card shows a cue until its text is scrolled to the end', async ({ openApp }) => {
+test('a card shows an indicator until its text is scrolled to the end', async ({ openApp }) => {
   const team = await createTeam({ risks: [LONG_RISK] });
   const page = await openApp(team.owner);
   await emulatePhone(page, SMALL_PHONE);
   await openDeck(page);
-  const scrollCue = getTopCard(page).getByTestId('scroll-cue');
-  await expect(scrollCue).toBeVisible();
+  const indicator = getTopCard(page).getByTestId('overflow-indicator');
+  await expect(indicator).toBeVisible();
 
   await getTopCard(page).hover();
   await page.mouse.wheel(0, 1000);
 
-  await expect(scrollCue).toBeHidden();
+  await expect(indicator).toBeHidden();
 });
 
 test('with reduced motion, cards can be swiped, rated and undone', async ({ openApp }) => {

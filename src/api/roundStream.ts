@@ -32,8 +32,8 @@ export async function readRoundStream(
   { apiUrl, token, fetchStream = expoFetch }: StreamOptions,
   { roundId, signal, onProgress, onResults }: RoundSubscription,
 ): Promise<void> {
-  const connection = new AbortController();
-  const disconnect = (): void => connection.abort();
+  const abortController = new AbortController();
+  const disconnect = (): void => abortController.abort();
   signal.addEventListener('abort', disconnect);
   let idleTimer = setTimeout(disconnect, REQUEST_TIMEOUT_MS);
 
@@ -48,7 +48,7 @@ export async function readRoundStream(
   try {
     const response = await fetchStream(`${apiUrl}/rounds/${roundId}/stream`, {
       headers: { Accept: 'text/event-stream', Authorization: `Bearer ${token}` },
-      signal: connection.signal,
+      signal: abortController.signal,
     });
     if (response.status !== 200 || !response.body) throw createConnectionError(response.status);
 

@@ -1,4 +1,4 @@
-// For the other hooks only. Screens use those, never the stores or the client.
+// Only files in src/hooks call these hooks. Components never use the account or its client.
 
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';

@@ -30,7 +30,7 @@ export interface Account extends QueueContext {
   getLiveRoundStore: (round: RoundIds) => LiveRoundStore;
   /** Restores the queue and the cache, then starts saving, sending and prefetching. */
   start: () => Promise<void>;
-  /** Aborts all requests and background work, for good. The stored queue and cache remain. */
+  /** Aborts all requests and background work permanently. The stored queue and cache remain. */
   stop: () => void;
 }
 
@@ -57,8 +57,8 @@ export function createAccount({
   session,
   onUnauthorized,
 }: AccountOptions): Account {
-  const lifetime = new AbortController();
-  const { signal } = lifetime;
+  const abortController = new AbortController();
+  const { signal } = abortController;
   const token = session?.token;
   const userId = session?.user.id ?? 'anonymous';
   let isCacheErrorShown = false;
@@ -67,7 +67,7 @@ export function createAccount({
     if (!signal.aborted) notices.showError(message);
   }
 
-  // A full disk fails every save, and no answer is at stake, so one notice is enough.
+  // A full disk fails every save, and the cache holds no unsent answers, so one notice is enough.
   function showCacheError(): void {
     if (!isCacheErrorShown) showError(CACHE_STORAGE_MESSAGE);
     isCacheErrorShown = true;
@@ -95,6 +95,6 @@ export function createAccount({
       createLiveRoundStore({ client, queryClient, streamOptions, round }),
     ),
     start,
-    stop: () => lifetime.abort(),
+    stop: () => abortController.abort(),
   };
 }

@@ -12,8 +12,8 @@ const PROBE_INTERVAL_MS = 3_000;
  * Only an answer from the server ends the offline state. Returns the function that stops it.
  */
 export function startConnectivityMonitor(options: ApiClientOptions): () => void {
-  const lifetime = new AbortController();
-  const client = createApiClient({ ...options, signal: lifetime.signal });
+  const abortController = new AbortController();
+  const client = createApiClient({ ...options, signal: abortController.signal });
   let activeProbeCount = 0;
 
   async function probeServer(): Promise<void> {
@@ -42,7 +42,7 @@ export function startConnectivityMonitor(options: ApiClientOptions): () => void 
   }, PROBE_INTERVAL_MS);
 
   return () => {
-    lifetime.abort();
+    abortController.abort();
     unsubscribeFromNetInfo();
     appStateSubscription.remove();
     clearInterval(probeTimer);

@@ -7,7 +7,7 @@ export function applyJitter(delayMs: number): number {
 }
 
 /** Returns the exponential backoff after `failureCount` consecutive failures, counted from 1. */
-export function getRetryDelay(failureCount: number): number {
+export function getRetryDelayMs(failureCount: number): number {
   return applyJitter(
     Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS),
   );

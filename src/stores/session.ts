@@ -105,10 +105,10 @@ export function createSessionStore(
   }
 
   function start(): () => void {
-    const lifetime = new AbortController();
-    void restoreSession(lifetime.signal);
+    const abortController = new AbortController();
+    void restoreSession(abortController.signal);
     return () => {
-      lifetime.abort();
+      abortController.abort();
       startedAccount?.stop();
     };
   }

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
-import { ScrollCue } from './ScrollCue';
+import { OverflowIndicator } from './OverflowIndicator';
 import { HINT_HEIGHT, SwipeHint } from './SwipeHint';
 import { useScrollOverflow } from './useScrollOverflow';
 import { colors, radii } from '../../theme';
@@ -44,7 +44,7 @@ export function CardSurface({
         scrollView
       )}
       <View style={styles.overlay}>
-        {hasContentBelow && <ScrollCue />}
+        {hasContentBelow && <OverflowIndicator />}
         {hasHint && <SwipeHint />}
       </View>
     </View>

@@ -16,7 +16,7 @@ const VARIANTS = {
 } as const;
 
 interface DeckButtonsProps {
-  /** Omitted when no card is left, which hides the two answer buttons. */
+  /** Omitted when no card remains, which hides the two answer buttons. */
   onAnswer: ((direction: SwipeDirection) => void) | undefined;
   /** Omitted when there is nothing to undo. */
   onUndo: (() => void) | undefined;

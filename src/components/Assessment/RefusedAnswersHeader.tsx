@@ -8,7 +8,7 @@ import { Button } from '../Common/Button';
 import { Icon } from '../Common/Icon';
 import { ListRow } from '../Common/ListRow';
 
-/** Heads the answers that the server refused with "Round closed". */
+/** The header of the answers that the server refused with "Round closed". */
 export function RefusedAnswersHeader({ assessment }: { assessment: Assessment }): ReactElement {
   const { round, refusedAnswers, isLocked } = assessment;
   const { restoreRefusedAnswers } = useAssessmentActions(round.reviewId, round.id);

@@ -18,7 +18,7 @@ function formatTitle({ responses, isLocked }: Assessment): string {
   return relevantCount === 0 ? 'No relevant risks' : formatCount(relevantCount, 'relevant risk');
 }
 
-/** The count of relevant risks, the state of the submission, and the cards that are left. */
+/** The count of relevant risks, the state of the submission, and the remaining cards. */
 export function SummaryHeader({ assessment }: { assessment: Assessment }): ReactElement {
   const { round, responses, remainingRisks, unratedRisks, copyableResponses, isLocked } =
     assessment;

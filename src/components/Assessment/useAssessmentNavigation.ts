@@ -25,10 +25,10 @@ export function useAssessmentNavigation(reviewId: string, roundId: string): Asse
       openSummary: () => navigation.navigate('Summary', params),
       openResults: () =>
         navigation.dispatch((state) => {
-          const keptRoutes = state.routes.filter(
+          const retainedRoutes = state.routes.filter(
             ({ name }) => !ROUTES_REPLACED_BY_RESULTS.includes(name),
           );
-          const routes = [...keptRoutes, { name: 'Results', params }];
+          const routes = [...retainedRoutes, { name: 'Results', params }];
           return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
         }),
       openHome: () => navigation.popToTop(),

@@ -8,7 +8,7 @@ import { formatCount } from '../../utils/text';
 import type { Confirmation } from '../Common/ConfirmationDialog';
 import { useConfirmation } from '../Common/ConfirmationProvider';
 
-interface Submission {
+interface SubmissionState {
   /** Whether Submit was pressed with unrated risks, and some are still unrated. */
   isBlocked: boolean;
   submitAnswers: () => Promise<void>;
@@ -24,7 +24,7 @@ function createUnswipedConfirmation(cardCount: number): Confirmation {
 }
 
 /** Checks and queues Submit, then opens Results once the server has accepted it. */
-export function useSubmission(assessment: Assessment, onBlocked: () => void): Submission {
+export function useSubmission(assessment: Assessment, onBlocked: () => void): SubmissionState {
   const { round, unratedRisks, remainingRisks, refusedAnswers, submissionStatus } = assessment;
   const { submitResponses } = useAssessmentActions(round.reviewId, round.id);
   const { openResults } = useAssessmentNavigation(round.reviewId, round.id);

@@ -8,7 +8,7 @@ interface ListGroupItemProps extends PropsWithChildren {
   isLast: boolean;
 }
 
-/** One slice of a card of rows. Virtualised lists use it directly. */
+/** One row's part of a `ListGroup` background. Virtualised lists use it directly. */
 export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps): ReactElement {
   return (
     <View style={[styles.item, isFirst && styles.first, isLast ? styles.last : styles.separated]}>

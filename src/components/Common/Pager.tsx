@@ -12,7 +12,7 @@ interface PagerProps extends PropsWithChildren {
   onNext: (() => void) | undefined;
 }
 
-/** `‹ children ›`. */
+/** Shows `children` between a Previous and a Next button. */
 export function Pager({ itemName, onPrevious, onNext, children }: PagerProps): ReactElement {
   return (
     <View style={styles.pager}>

@@ -7,7 +7,7 @@ interface RetryCalloutProps {
   onRetry: () => void;
 }
 
-/** Stands in for one section that failed to load, while the rest of the screen stays usable. */
+/** Replaces one section that failed to load, while the rest of the screen stays usable. */
 export function RetryCallout({ title, onRetry }: RetryCalloutProps): ReactElement {
   return (
     <Callout

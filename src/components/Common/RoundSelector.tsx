@@ -10,7 +10,7 @@ interface RoundSelectorProps extends PropsWithChildren {
   onSelect: (round: Round) => void;
 }
 
-/** `‹ Round 3 ›`. `children` follow the round's number. */
+/** A `Pager` for a review's rounds. `children` follow the round's number. */
 export function RoundSelector({
   rounds,
   selectedRound,

@@ -35,14 +35,14 @@ function buildRows<Item extends { id: string }>({
   return [{ type: 'heading', key, title, actions }, ...itemRows];
 }
 
-export interface ListFrameProps {
+export interface ListContainerProps {
   header: ReactNode;
   footer?: ReactNode;
   onRefresh: RefreshHandler;
   renderScrollComponent?: (props: ScrollViewProps) => ReactElement;
 }
 
-interface ScreenSectionListProps<Item> extends ListFrameProps {
+interface ScreenSectionListProps<Item> extends ListContainerProps {
   /** A section without items is omitted. */
   sections: readonly Section<Item>[];
   renderItem: (item: Item) => ReactElement;

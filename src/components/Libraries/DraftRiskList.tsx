@@ -23,7 +23,7 @@ interface DraftRiskListProps {
 
 export function DraftRiskList({ scrollViewRef }: DraftRiskListProps): ReactElement {
   const { risks, moveRisk } = useLibraryDraft();
-  const [requestedPageIndex, setPageIndex] = useState(0);
+  const [requestedPageIndex, setRequestedPageIndex] = useState(0);
 
   if (risks.length === 0) {
     return (
@@ -45,8 +45,10 @@ export function DraftRiskList({ scrollViewRef }: DraftRiskListProps): ReactEleme
       {lastPageIndex > 0 && (
         <Pager
           itemName="page"
-          onPrevious={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined}
-          onNext={pageIndex < lastPageIndex ? () => setPageIndex(pageIndex + 1) : undefined}
+          onPrevious={pageIndex > 0 ? () => setRequestedPageIndex(pageIndex - 1) : undefined}
+          onNext={
+            pageIndex < lastPageIndex ? () => setRequestedPageIndex(pageIndex + 1) : undefined
+          }
         >
           <AppText variant="bodyStrong">
             Risks {startIndex + 1}–{startIndex + pageRisks.length}

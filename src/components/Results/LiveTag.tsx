@@ -8,17 +8,21 @@ import { Badge } from '../Common/Badge';
 
 type TagState = LiveStatus | 'closed' | 'archived';
 
-const TAGS: Record<TagState, ComponentProps<typeof Badge> & { spokenLabel: string }> = {
-  connecting: { label: 'Connecting', spokenLabel: 'Connecting' },
-  live: { label: 'Live', spokenLabel: 'Live', tone: 'success', icon: 'radio' },
+const TAGS: Record<TagState, ComponentProps<typeof Badge> & { accessibilityLabel: string }> = {
+  connecting: { label: 'Connecting', accessibilityLabel: 'Connecting' },
+  live: { label: 'Live', accessibilityLabel: 'Live', tone: 'success', icon: 'radio' },
   polling: {
     label: 'Every 15 s',
-    spokenLabel: 'Updating every 15 seconds',
+    accessibilityLabel: 'Updating every 15 seconds',
     tone: 'attentionOutline',
   },
-  offline: { label: 'Offline', spokenLabel: 'Offline, showing saved results', tone: 'offline' },
-  closed: { label: 'Closed', spokenLabel: 'Round closed', icon: 'lock' },
-  archived: { label: 'Archived', spokenLabel: 'Review archived', icon: 'archive' },
+  offline: {
+    label: 'Offline',
+    accessibilityLabel: 'Offline, showing saved results',
+    tone: 'offline',
+  },
+  closed: { label: 'Closed', accessibilityLabel: 'Round closed', icon: 'lock' },
+  archived: { label: 'Archived', accessibilityLabel: 'Review archived', icon: 'archive' },
 };
 
 function getTagState(liveStatus: LiveStatus, review: Review, round: Round): TagState {
@@ -35,13 +39,13 @@ interface LiveTagProps {
 export function LiveTag({ review, round }: LiveTagProps): ReactElement {
   // Earlier rounds never change, and the review's own changes arrive on the current round.
   const liveStatus = useLiveRound(review.id, review.currentRound.id);
-  const { spokenLabel, ...badgeProps } = TAGS[getTagState(liveStatus, review, round)];
+  const { accessibilityLabel, ...badgeProps } = TAGS[getTagState(liveStatus, review, round)];
 
   return (
     <View
       accessible
       role="note"
-      aria-label={spokenLabel}
+      aria-label={accessibilityLabel}
       style={[styles.tag, !badgeProps.tone && styles.outline]}
     >
       <Badge {...badgeProps} />

@@ -14,11 +14,16 @@ import { ListGroup } from '../Common/ListGroup';
 import { ListRow } from '../Common/ListRow';
 import { Sheet } from '../Common/Sheet';
 
-const EXPORT_OPTIONS: { format: ExportFormat; icon: IconName; title: string; purpose: string }[] = [
-  { format: 'png', icon: 'image', title: 'Image', purpose: 'The matrix, ready for a slide' },
-  { format: 'pdf', icon: 'file-text', title: 'PDF report', purpose: 'A complete board paper' },
-  { format: 'xlsx', icon: 'grid', title: 'Excel', purpose: 'The risk register and actions' },
-  { format: 'csv', icon: 'list', title: 'CSV', purpose: 'The register, for other tools' },
+const EXPORT_OPTIONS: {
+  format: ExportFormat;
+  icon: IconName;
+  title: string;
+  description: string;
+}[] = [
+  { format: 'png', icon: 'image', title: 'Image', description: 'The matrix, ready for a slide' },
+  { format: 'pdf', icon: 'file-text', title: 'PDF report', description: 'A complete board paper' },
+  { format: 'xlsx', icon: 'grid', title: 'Excel', description: 'The risk register and actions' },
+  { format: 'csv', icon: 'list', title: 'CSV', description: 'The register, for other tools' },
 ];
 
 interface ShareSheetProps {
@@ -55,13 +60,13 @@ export function ShareSheet({ reviewTitle, round, onClose }: ShareSheetProps): Re
         }
       />
       <ListGroup>
-        {EXPORT_OPTIONS.map(({ format, icon, title, purpose }) => (
+        {EXPORT_OPTIONS.map(({ format, icon, title, description }) => (
           <ListRow
             key={format}
             aria-busy={format === pendingFormat}
             leading={<Icon name={icon} size={22} color="link" />}
             title={title}
-            subtitle={format === pendingFormat ? 'Preparing…' : purpose}
+            subtitle={format === pendingFormat ? 'Preparing…' : description}
             trailing={
               format === pendingFormat && <ActivityIndicator aria-hidden color={colors.link} />
             }

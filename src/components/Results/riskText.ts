@@ -8,7 +8,7 @@ export interface RiskTag {
   label: string;
   icon?: IconName;
   /** Replaces `label` for screen readers, when the icon carries part of the meaning. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
 }
 
 /** "67% relevant · 2 raters · spread 7". Empty when the risk has no published figures. */
@@ -42,7 +42,11 @@ function getTrendTag({ score, previousScore }: RiskResult, roundNumber: number):
 
   const change = Math.abs(score - previousScore).toFixed(1);
   const direction = score > previousScore ? 'up' : 'down';
-  return { label: change, icon: `arrow-${direction}`, spokenLabel: `${direction} ${change}` };
+  return {
+    label: change,
+    icon: `arrow-${direction}`,
+    accessibilityLabel: `${direction} ${change}`,
+  };
 }
 
 /** The change since the previous round, and low consensus. */
@@ -53,7 +57,7 @@ export function getRiskTags(result: RiskResult | null, roundNumber: number): Ris
 }
 
 export function describeTags(tags: readonly RiskTag[]): string {
-  return tags.map(({ label, spokenLabel = label }) => spokenLabel).join(', ');
+  return tags.map(({ label, accessibilityLabel = label }) => accessibilityLabel).join(', ');
 }
 
 /** A row's accessible name. It includes the means, which only the matrix shows. */

@@ -4,7 +4,7 @@ import type { Review } from '../../api/types';
 import type { Assessment } from '../../hooks/assessment';
 import type { RootNavigation } from '../../navigation/types';
 import type { IconName } from '../Common/Icon';
-import { getAssessmentCue } from '../Reviews/reviewCues';
+import { getAssessmentHint } from '../Reviews/reviewHints';
 
 interface AssessmentStep {
   label: string;
@@ -20,16 +20,16 @@ export function useAssessmentStep(
   assessment: Assessment | undefined,
 ): AssessmentStep | null {
   const navigation = useNavigation<RootNavigation>();
-  const cue = getAssessmentCue(review, assessment);
-  if (assessment?.round.status !== 'open' || cue?.kind !== 'incomplete') return null;
+  const hint = getAssessmentHint(review, assessment);
+  if (assessment?.round.status !== 'open' || hint?.kind !== 'incomplete') return null;
 
-  const hasCardsLeft = assessment.remainingRisks.length > 0;
+  const hasRemainingCards = assessment.remainingRisks.length > 0;
   const params = { reviewId: review.id, roundId: assessment.round.id };
   return {
-    label: hasCardsLeft ? 'Start swiping' : 'Check your answers',
-    icon: hasCardsLeft ? 'layers' : 'send',
-    remainingWork: cue.label,
+    label: hasRemainingCards ? 'Start swiping' : 'Check your answers',
+    icon: hasRemainingCards ? 'layers' : 'send',
+    remainingWork: hint.label,
     // Submit leads to a new Results screen, so this one leaves the stack.
-    onPress: () => navigation.replace(hasCardsLeft ? 'Deck' : 'Summary', params),
+    onPress: () => navigation.replace(hasRemainingCards ? 'Deck' : 'Summary', params),
   };
 }

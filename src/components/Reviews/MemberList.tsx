@@ -5,16 +5,16 @@ import { buildInvitationItems, buildJoinedItems, type MemberItem } from './membe
 import { MemberRow } from './MemberRow';
 import type { Member, Review } from '../../api/types';
 import { formatCount } from '../../utils/text';
-import { ScreenSectionList, type ListFrameProps } from '../Common/ScreenSectionList';
+import { ScreenSectionList, type ListContainerProps } from '../Common/ScreenSectionList';
 
-interface MemberListProps extends ListFrameProps {
+interface MemberListProps extends ListContainerProps {
   review: Review;
   members: readonly Member[];
   /** The buttons beside the heading of the joined members. */
   actions?: ReactNode;
 }
 
-/** The body of a screen that ends in the review's members and, apart, its invitations. */
+/** A screen's body: `header`, a section of joined members, a section of invitations, `footer`. */
 export function MemberList({
   review,
   members,

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { getOverdueRoundAge } from './reviewDates';
+import { getOverdueRoundAgeDays } from './reviewDates';
 import type { Review } from '../../api/types';
 import { Callout } from '../Common/Callout';
 
 /** Says that the review is archived, or tells its owner that the round is ready to close. */
 export function ReviewCallout({ review }: { review: Review }): ReactElement | null {
   const { status, submittedCount, memberCount } = review.currentRound;
-  const overdueRoundAge = getOverdueRoundAge(review);
+  const overdueRoundAgeDays = getOverdueRoundAgeDays(review);
   const isComplete = memberCount > 1 && submittedCount === memberCount;
 
   if (review.status === 'archived') {
@@ -19,12 +19,12 @@ export function ReviewCallout({ review }: { review: Review }): ReactElement | nu
       />
     );
   }
-  if (overdueRoundAge !== null) {
+  if (overdueRoundAgeDays !== null) {
     return (
       <Callout
         icon="clock"
         iconColor="attention"
-        title={`Open for ${overdueRoundAge} days`}
+        title={`Open for ${overdueRoundAgeDays} days`}
         message={`This review is ${review.cadence}. It’s time to start the next round.`}
       />
     );

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CueLabel } from './CueLabel';
+import { HintLabel } from './HintLabel';
 import { ReviewCover } from './ReviewCover';
-import { getReviewCue } from './reviewCues';
+import { getReviewHint } from './reviewHints';
 import { formatSubmittedCount, formatTypeAndCadence, ROUND_STATUS_LABELS } from './reviewLabels';
 import { SplitRow } from './SplitRow';
 import type { ReviewSummary } from '../../api/types';
@@ -25,7 +25,7 @@ export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement 
   const navigation = useNavigation<RootNavigation>();
   const { fontScale } = useWindowDimensions();
   const { currentRound: round, assignedActionCount } = review;
-  const cue = getReviewCue(review, useCachedAssessment(review.id, round.id));
+  const hint = getReviewHint(review, useCachedAssessment(review.id, round.id));
   const statusLabel = review.status === 'archived' ? 'Archived' : ROUND_STATUS_LABELS[round.status];
   const roundLabel = `Round ${round.number}`;
   const progressLabel = `${statusLabel} · ${formatSubmittedCount(round)}`;
@@ -35,7 +35,7 @@ export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement 
     formatTypeAndCadence(review),
     roundLabel,
     progressLabel,
-    cue?.label,
+    hint?.label,
   ];
 
   function openScreen(routeName: 'ReviewDetail' | 'Actions'): void {
@@ -72,7 +72,7 @@ export function ReviewCard({ review }: { review: ReviewSummary }): ReactElement 
             <AppText variant="secondary" color="secondaryText">
               {progressLabel}
             </AppText>
-            {cue && <CueLabel cue={cue} />}
+            {hint && <HintLabel hint={hint} />}
           </SplitRow>
         </View>
       </Touchable>

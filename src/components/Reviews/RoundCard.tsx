@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { CueLabel } from './CueLabel';
-import { getAssessmentCue } from './reviewCues';
+import { HintLabel } from './HintLabel';
 import { formatPastDate } from './reviewDates';
+import { getAssessmentHint } from './reviewHints';
 import { formatSubmittedCount } from './reviewLabels';
 import { SplitRow } from './SplitRow';
 import type { Review, Round } from '../../api/types';
@@ -32,9 +32,9 @@ export function RoundCard({ review, round }: RoundCardProps): ReactElement {
   // Only the current round can be open, so paging through past rounds loads no decks.
   const { data: assessment } = useAssessment(review.id, review.currentRound.id);
   const isOpen = round.status === 'open';
-  const cue = isOpen ? getAssessmentCue(review, assessment) : null;
-  const hasCardsLeft = isOpen && assessment?.remainingRisks.length !== 0;
-  const hasWorkLeft = isOpen && (!assessment || cue?.kind === 'incomplete');
+  const hint = isOpen ? getAssessmentHint(review, assessment) : null;
+  const hasRemainingCards = isOpen && assessment?.remainingRisks.length !== 0;
+  const hasRemainingWork = isOpen && (!assessment || hint?.kind === 'incomplete');
   const params = { reviewId: review.id, roundId: round.id };
 
   return (
@@ -46,26 +46,26 @@ export function RoundCard({ review, round }: RoundCardProps): ReactElement {
         </AppText>
       </SplitRow>
       <ProgressBar label="Submissions" value={round.submittedCount} total={round.memberCount} />
-      {cue && (
+      {hint && (
         <SplitRow>
           <AppText variant="secondary" color="secondaryText">
             Your answers
           </AppText>
-          <CueLabel cue={cue} />
+          <HintLabel hint={hint} />
         </SplitRow>
       )}
       <ButtonRow>
         <PairedButton
           label="Results"
           icon="grid"
-          variant={hasWorkLeft ? 'outline' : 'primary'}
+          variant={hasRemainingWork ? 'outline' : 'primary'}
           onPress={() => navigation.navigate('Results', params)}
         />
         <PairedButton
-          label={hasCardsLeft ? 'Start swiping' : 'Your ratings'}
-          icon={hasCardsLeft ? 'layers' : 'list'}
-          variant={hasWorkLeft ? 'primary' : 'outline'}
-          onPress={() => navigation.navigate(hasCardsLeft ? 'Deck' : 'Summary', params)}
+          label={hasRemainingCards ? 'Start swiping' : 'Your ratings'}
+          icon={hasRemainingCards ? 'layers' : 'list'}
+          variant={hasRemainingWork ? 'primary' : 'outline'}
+          onPress={() => navigation.navigate(hasRemainingCards ? 'Deck' : 'Summary', params)}
         />
       </ButtonRow>
     </Card>

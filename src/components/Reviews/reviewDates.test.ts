@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { formatPastDate, getOverdueRoundAge, hasRecentReminder } from './reviewDates';
+import { formatPastDate, getOverdueRoundAgeDays, hasRecentReminder } from './reviewDates';
 import type { ReviewSummary } from '../../api/types';
 import { createReviewSummary, createRound } from '../../testing/factories';
 
@@ -21,13 +21,13 @@ describe.each([
   ['quarterly', 92],
 ] as const)('a %s round', (cadence, dayCount) => {
   test(`is not overdue after exactly ${dayCount} days`, () => {
-    expect(getOverdueRoundAge(createSummary(subDays(NOW, dayCount), { cadence }))).toBeNull();
+    expect(getOverdueRoundAgeDays(createSummary(subDays(NOW, dayCount), { cadence }))).toBeNull();
   });
 
   test('is overdue a minute later', () => {
     const openedAt = subMinutes(subDays(NOW, dayCount), 1);
 
-    expect(getOverdueRoundAge(createSummary(openedAt, { cadence }))).toBe(dayCount);
+    expect(getOverdueRoundAgeDays(createSummary(openedAt, { cadence }))).toBe(dayCount);
   });
 });
 
@@ -39,7 +39,7 @@ test.each<[string, Partial<ReviewSummary>]>([
     { currentRound: createRound({ status: 'closed', openedAt: YEAR_AGO.toISOString() }) },
   ],
 ])('a round is never overdue %s', (_name, overrides) => {
-  expect(getOverdueRoundAge(createSummary(YEAR_AGO, overrides))).toBeNull();
+  expect(getOverdueRoundAgeDays(createSummary(YEAR_AGO, overrides))).toBeNull();
 });
 
 test.each([

@@ -11,7 +11,7 @@ const REMINDER_INTERVAL_HOURS = 24;
 const MAX_RELATIVE_DAY_COUNT = 13;
 
 /** Returns the days that the round has been open if its owner is due a reminder, else null. */
-export function getOverdueRoundAge({
+export function getOverdueRoundAgeDays({
   role,
   cadence,
   currentRound: { status, openedAt },

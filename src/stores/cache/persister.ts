@@ -80,7 +80,7 @@ export function createCachePersister(
   }
 
   async function readEntries(): Promise<void> {
-    // The storage budget allows for one cache, so those of other accounts and versions go.
+    // The storage budget allows for one cache, so other accounts and versions are removed.
     await removeKeys((key) => key.startsWith(CACHE_KEY_PREFIX) && !key.startsWith(keyPrefix));
 
     for (const [queryHash, json] of await storage.readAll()) {

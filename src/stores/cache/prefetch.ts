@@ -71,10 +71,10 @@ async function prefetchOpenReviews(clients: Clients): Promise<void> {
   removeUnlistedReviews(queryClient, summaries);
   summaries.forEach((summary) => invalidateChangedReview(queryClient, summary));
 
-  const backlog = summaries.filter(({ currentRound }) => currentRound.status === 'open');
+  const pendingSummaries = summaries.filter(({ currentRound }) => currentRound.status === 'open');
   async function runWorker(): Promise<void> {
     while (onlineManager.isOnline()) {
-      const summary = backlog.shift();
+      const summary = pendingSummaries.shift();
       if (!summary) return;
       // A review that fails is tried again after the next fetch of the list.
       await prefetchReview(clients, summary.id).catch(noop);

@@ -18,7 +18,7 @@ export function getCachedReviews(queryClient: QueryClient): Review[] {
     .flatMap(([, review]) => review ?? []);
 }
 
-/** The round that "Start from my last answers" copies. With no submission, it may hold drafts. */
+/** The round that "Start from my last answers" copies: the last submitted, else the previous. */
 export function getLastAnsweredRoundId(review: Review): string | undefined {
   return review.lastSubmittedRoundId ?? review.rounds.at(-2)?.id;
 }
@@ -71,6 +71,7 @@ export function storeRound(queryClient: QueryClient, round: Round): void {
     ...review,
     currentRound: round.number < review.currentRound.number ? review.currentRound : round,
     rounds: upsertItem(review.rounds, round).sort((first, second) => first.number - second.number),
+    // A new round makes the cached id stale. With null, the previous round is used until a refetch.
     lastSubmittedRoundId:
       round.number > review.currentRound.number ? null : review.lastSubmittedRoundId,
   }));

@@ -13,7 +13,7 @@ import {
   storeRound,
   type RoundIds,
 } from '../cache/reviewUpdates';
-import { applyJitter, createSerialTask, getRetryDelay } from '../scheduling';
+import { applyJitter, createSerialTask, getRetryDelayMs } from '../scheduling';
 
 const POLL_INTERVAL_MS = 15_000;
 // Every member's phone gets each event, so the delay before a refresh grows with the team:
@@ -35,8 +35,8 @@ export function startRoundConnection(
   { client, queryClient, streamOptions, round }: RoundConnectionOptions,
   onStatusChange: (status: ConnectionStatus) => void,
 ): () => void {
-  const lifetime = new AbortController();
-  const { signal } = lifetime;
+  const abortController = new AbortController();
+  const { signal } = abortController;
   let failureCount = 0;
   /** The open stream's last `progress` event. Undefined while no stream is delivering. */
   let streamedRound: Round | undefined;
@@ -100,7 +100,7 @@ export function startRoundConnection(
     onStatusChange('polling');
     // An ordinary request reveals the cause: no connection, lost access or an ended session.
     if (failureCount === 1) scheduleRefresh();
-    reconnectTimer = setTimeout(connect, getRetryDelay(failureCount));
+    reconnectTimer = setTimeout(connect, getRetryDelayMs(failureCount));
   }
 
   const pollTimer = setInterval(() => {
@@ -109,7 +109,7 @@ export function startRoundConnection(
   void connect();
 
   return () => {
-    lifetime.abort();
+    abortController.abort();
     clearInterval(pollTimer);
     clearTimeout(refreshTimer);
     clearTimeout(reconnectTimer);

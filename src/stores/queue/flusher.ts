@@ -3,7 +3,7 @@ import { focusManager, onlineManager, type QueryKey } from '@tanstack/react-quer
 import type { ApiError } from '../../api/errors';
 import { queryKeys } from '../cache/queryKeys';
 import { getCachedReviews } from '../cache/reviewUpdates';
-import { getRetryDelay } from '../scheduling';
+import { getRetryDelayMs } from '../scheduling';
 import { getNextBatch, type Batch } from './pendingWrites';
 import type { QueueContext } from './queueContext';
 import { applyRefusal, isRefusal, isRoundRefusal } from './refusals';
@@ -68,7 +68,7 @@ export function startFlusher(context: QueueContext): () => void {
       await sendAllBatches();
     } catch {
       failureCount += 1;
-      if (isRunning) retryTimer = setTimeout(flushQueue, getRetryDelay(failureCount));
+      if (isRunning) retryTimer = setTimeout(flushQueue, getRetryDelayMs(failureCount));
     }
     isFlushing = false;
     flushUnlessBackingOff();

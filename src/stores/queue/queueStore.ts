@@ -27,7 +27,7 @@ export interface QueueStore extends StoreApi<QueueState> {
   enqueue: (payloads: WritePayload[]) => boolean;
   dequeue: (writes: PendingWrite[]) => void;
   dismissRefusal: (noticeId: string) => void;
-  /** Restores the stored state if that is still to do, and saves the present one. Never rejects. */
+  /** Restores the stored state unless already restored, then saves the current one. Never rejects. */
   syncStorage: () => Promise<void>;
   clear: () => Promise<void>;
 }

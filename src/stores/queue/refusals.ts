@@ -3,7 +3,7 @@ import { createNotice } from '../notices';
 import { getCardKey, isRoundSubmit, type Batch, type PendingWrite } from './pendingWrites';
 import type { QueueState } from './queueStore';
 
-// They share the queue's storage key, so their number is bounded too.
+// Refused payloads share the queue's storage key, so their number is bounded too.
 const MAX_REFUSED_PAYLOAD_COUNT = 2000;
 
 const TEMPORARY_ERROR_CODES: ApiErrorCode[] = ['no_connection', 'unauthorized'];
@@ -20,7 +20,7 @@ export function isRoundRefusal({ errorCode }: ApiError): boolean {
   return errorCode === 'not_found' || CLOSED_ERROR_CODES.includes(errorCode);
 }
 
-function describeLoss([{ payload }]: Batch, reviewName: string): string {
+function describeConsequence([{ payload }]: Batch, reviewName: string): string {
   switch (payload.type) {
     case 'addRisk':
       return `“${payload.risk.title}” was not added to ${reviewName}.`;
@@ -52,20 +52,23 @@ export function applyRefusal(
 
   const otherWrites = state.writes.filter((write) => !isRefused(write));
   const writes = otherWrites.filter((write) => !isRoundSubmit(write, payload.roundId));
-  const isKeptReadable = CLOSED_ERROR_CODES.includes(error.errorCode) && payload.type !== 'submit';
-  const keptPayloads = isKeptReadable
+  const shouldRetainPayloads =
+    CLOSED_ERROR_CODES.includes(error.errorCode) && payload.type !== 'submit';
+  const retainedPayloads = shouldRetainPayloads
     ? state.writes.filter(isRefused).map((write) => write.payload)
     : [];
 
   const reason = error.message.replace(/\.?$/, '.');
-  const loss = describeLoss(batch, reviewTitle ? `“${reviewTitle}”` : 'a review');
+  const consequence = describeConsequence(batch, reviewTitle ? `“${reviewTitle}”` : 'a review');
   const cancellation = writes.length < otherWrites.length ? ' Your submission was cancelled.' : '';
-  const message = `${reason} ${loss}${cancellation}`;
+  const message = `${reason} ${consequence}${cancellation}`;
   const isReported = state.refusalNotices.some((notice) => notice.message.startsWith(message));
 
   return {
     writes,
-    refusedPayloads: [...state.refusedPayloads, ...keptPayloads].slice(-MAX_REFUSED_PAYLOAD_COUNT),
+    refusedPayloads: [...state.refusedPayloads, ...retainedPayloads].slice(
+      -MAX_REFUSED_PAYLOAD_COUNT,
+    ),
     refusalNotices: isReported
       ? state.refusalNotices
       : [...state.refusalNotices, createNotice('refusal', message)],

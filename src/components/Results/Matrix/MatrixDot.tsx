@@ -11,7 +11,7 @@ import { Touchable } from '../../Common/Touchable';
 const MOVE_ANIMATION = { duration: 500, easing: Easing.inOut(Easing.cubic) };
 const MAX_FONT_SIZE = 13;
 // The largest font size × character count that fits inside a dot.
-const LABEL_SIZE_BUDGET = 33;
+const MAX_TOTAL_FONT_SIZE = 33;
 
 interface MatrixDotProps {
   stack: DotStack;
@@ -28,7 +28,7 @@ export function MatrixDot({ stack, onPress }: MatrixDotProps): ReactElement {
   const { x, y, riskIds, topRanking, lastBand } = stack;
   const isStack = riskIds.length > 1;
   const label = isStack ? `×${riskIds.length}` : String(topRanking.rank);
-  const fontSize = Math.min(MAX_FONT_SIZE, LABEL_SIZE_BUDGET / label.length);
+  const fontSize = Math.min(MAX_FONT_SIZE, MAX_TOTAL_FONT_SIZE / label.length);
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(x, MOVE_ANIMATION) },

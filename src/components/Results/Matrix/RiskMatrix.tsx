@@ -7,8 +7,8 @@ import type { RiskEntry } from '../riskEntries';
 import { IMPACT_AXIS_WIDTH, ImpactAxis, LikelihoodAxis } from './MatrixAxes';
 import { MatrixDot, MatrixDotHitArea } from './MatrixDot';
 import { MatrixGrid } from './MatrixGrid';
-import { MatrixKey } from './MatrixKey';
 import { stackDots, type PlotSize } from './matrixLayout';
+import { MatrixLegend } from './MatrixLegend';
 
 const PLOT_HEIGHT_RATIO = 0.87;
 const MAX_WINDOW_HEIGHT_RATIO = 0.5;
@@ -51,7 +51,7 @@ export const RiskMatrix = memo(function RiskMatrix({
           </LayoutAnimationConfig>
         </View>
       </View>
-      {stacks.length > 0 && <MatrixKey entries={entries} />}
+      {stacks.length > 0 && <MatrixLegend entries={entries} />}
     </View>
   );
 });

@@ -47,7 +47,7 @@ function HistogramBars({
   counts: readonly number[];
 }): ReactElement {
   const maxCount = Math.max(...counts);
-  const spokenCounts = counts.flatMap((count, index) =>
+  const countDescriptions = counts.flatMap((count, index) =>
     count > 0 ? `${count} chose ${index + 1}` : [],
   );
 
@@ -55,7 +55,7 @@ function HistogramBars({
     <View
       accessible
       role="img"
-      aria-label={`${name} ratings: ${spokenCounts.join(', ')}`}
+      aria-label={`${name} ratings: ${countDescriptions.join(', ')}`}
       style={styles.bars}
     >
       {counts.map((count, index) => (

@@ -31,10 +31,10 @@ interface ScoreChartProps {
 export function ScoreChart({ history, selectedRoundNumber, width }: ScoreChartProps): ReactElement {
   const points = getChartPoints(history, width);
   const labeledPoints = selectLabeledPoints(points, selectedRoundNumber);
-  const hasRoomForWords = points.every(
+  const canFitFullLabels = points.every(
     ({ x }, index) => x - (points[index - 1]?.x ?? -Infinity) >= LABEL_WIDTH,
   );
-  const spokenScores = labeledPoints.map(
+  const scoreDescriptions = labeledPoints.map(
     ({ roundNumber, score }) => `Round ${roundNumber}: ${score ?? 'no score'}`,
   );
 
@@ -64,14 +64,14 @@ export function ScoreChart({ history, selectedRoundNumber, width }: ScoreChartPr
           allowFontScaling={false}
           style={[styles.label, { left: x, top: AXIS_Y }]}
         >
-          {hasRoomForWords ? `Round ${roundNumber}` : roundNumber}
+          {canFitFullLabels ? `Round ${roundNumber}` : roundNumber}
         </AppText>
       </Fragment>
     );
   }
 
   return (
-    <View accessible role="img" aria-label={spokenScores.join(', ')}>
+    <View accessible role="img" aria-label={scoreDescriptions.join(', ')}>
       <Svg width={width} height={SCORE_CHART_HEIGHT}>
         {labeledPoints.map(({ roundId, x }) => (
           <Line

@@ -64,8 +64,8 @@ export function selectLabeledPoints(
   const selectedPoints = points.filter(({ roundNumber }) => roundNumber === selectedRoundNumber);
   const labeledPoints: ChartPoint[] = [];
   for (const point of [...selectedPoints, ...points.slice(-1), ...points]) {
-    const hasRoom = labeledPoints.every(({ x }) => Math.abs(x - point.x) >= MIN_LABEL_DISTANCE);
-    if (hasRoom) labeledPoints.push(point);
+    const canFitLabel = labeledPoints.every(({ x }) => Math.abs(x - point.x) >= MIN_LABEL_DISTANCE);
+    if (canFitLabel) labeledPoints.push(point);
   }
   return labeledPoints.sort((first, second) => first.x - second.x);
 }

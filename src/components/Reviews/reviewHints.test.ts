@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
-import { getReviewCue } from './reviewCues';
+import { getReviewHint } from './reviewHints';
 import type { ReviewSummary } from '../../api/types';
 import { buildAssessment, type Assessment } from '../../stores/assessment/assessment';
 import {
@@ -13,7 +13,7 @@ import {
 
 const SUBMITTED: Partial<Assessment> = { remainingRisks: [], submissionStatus: 'submitted' };
 
-function getCueLabel(review: Partial<ReviewSummary>, overrides: Partial<Assessment> = {}) {
+function getHintLabel(review: Partial<ReviewSummary>, overrides: Partial<Assessment> = {}) {
   const assessment = buildAssessment({
     round: createRound(),
     deck: createDeck(),
@@ -23,7 +23,7 @@ function getCueLabel(review: Partial<ReviewSummary>, overrides: Partial<Assessme
     refusedPayloads: [],
     swipedRiskIds: [],
   });
-  return getReviewCue(createReviewSummary(review), { ...assessment, ...overrides })?.label;
+  return getReviewHint(createReviewSummary(review), { ...assessment, ...overrides })?.label;
 }
 
 function createOverdueRound() {
@@ -39,42 +39,42 @@ test.each<[string, Partial<Assessment>]>([
   ['1 new card', { ...SUBMITTED, remainingRisks: createDeck(1) }],
   ['Changes to submit', { remainingRisks: [], submissionStatus: 'changed' }],
 ])('the user’s progress reads "%s"', (expectedLabel, assessment) => {
-  expect(getCueLabel({}, assessment)).toBe(expectedLabel);
+  expect(getHintLabel({}, assessment)).toBe(expectedLabel);
 });
 
 test('an overdue round outranks the remaining cards', () => {
-  expect(getCueLabel({ currentRound: createOverdueRound() })).toBe('Open 9 days');
+  expect(getHintLabel({ currentRound: createOverdueRound() })).toBe('Open 9 days');
 });
 
 test('a queued Submit outranks an overdue round', () => {
-  expect(getCueLabel({ currentRound: createOverdueRound() }, { submissionStatus: 'queued' })).toBe(
+  expect(getHintLabel({ currentRound: createOverdueRound() }, { submissionStatus: 'queued' })).toBe(
     'Will submit when online',
   );
 });
 
 test('the remaining cards outrank extreme risks', () => {
-  expect(getCueLabel({ extremeRiskCount: 2 })).toBe('3 cards to go');
+  expect(getHintLabel({ extremeRiskCount: 2 })).toBe('3 cards to go');
 });
 
 test('extreme risks show once the user has submitted', () => {
-  expect(getCueLabel({ extremeRiskCount: 2 }, SUBMITTED)).toBe('2 extreme');
+  expect(getHintLabel({ extremeRiskCount: 2 }, SUBMITTED)).toBe('2 extreme');
 });
 
 test('a closed round has no remaining cards', () => {
-  expect(getCueLabel({ currentRound: createRound({ status: 'closed' }) })).toBeUndefined();
+  expect(getHintLabel({ currentRound: createRound({ status: 'closed' }) })).toBeUndefined();
 });
 
 test('a facilitator has no remaining cards', () => {
-  expect(getCueLabel({ isOwnerFacilitating: true })).toBeUndefined();
+  expect(getHintLabel({ isOwnerFacilitating: true })).toBeUndefined();
 });
 
 test('a facilitator who has answered a card sees the rest', () => {
   const responses = new Map([['risk-3', createOwnResponse({ riskId: 'risk-3' })]]);
   const assessment = { responses, remainingRisks: createDeck(2) };
 
-  expect(getCueLabel({ isOwnerFacilitating: true }, assessment)).toBe('2 cards to go');
+  expect(getHintLabel({ isOwnerFacilitating: true }, assessment)).toBe('2 cards to go');
 });
 
 test('a participant has cards although the owner facilitates', () => {
-  expect(getCueLabel({ isOwnerFacilitating: true, role: 'participant' })).toBe('3 cards to go');
+  expect(getHintLabel({ isOwnerFacilitating: true, role: 'participant' })).toBe('3 cards to go');
 });

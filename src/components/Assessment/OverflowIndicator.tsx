@@ -6,9 +6,9 @@ import { GradientFill } from '../Common/GradientFill';
 import { Icon } from '../Common/Icon';
 
 /** Fades out the last visible line of a card whose text continues below it. */
-export function ScrollCue(): ReactElement {
+export function OverflowIndicator(): ReactElement {
   return (
-    <View testID="scroll-cue" style={styles.cue}>
+    <View testID="overflow-indicator" style={styles.indicator}>
       <GradientFill
         startColor={colors.raisedCard}
         startOpacity={0}
@@ -23,7 +23,7 @@ export function ScrollCue(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cue: { alignItems: 'center', justifyContent: 'flex-end', height: 44 },
+  indicator: { alignItems: 'center', justifyContent: 'flex-end', height: 44 },
   pill: {
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,

@@ -1,10 +1,10 @@
-import { getOverdueRoundAge } from './reviewDates';
+import { getOverdueRoundAgeDays } from './reviewDates';
 import type { ReviewSummary } from '../../api/types';
 import type { Assessment } from '../../hooks/assessment';
 import { formatCount } from '../../utils/text';
 
 /** A few words on what needs the user's attention in a review. */
-export interface ReviewCue {
+export interface ReviewHint {
   kind: 'queued' | 'overdue' | 'incomplete' | 'extreme' | 'submitted';
   label: string;
 }
@@ -24,10 +24,10 @@ function describeRemainingWork({
 }
 
 /** The user's own progress in an open round. A facilitator has none until they answer a card. */
-export function getAssessmentCue(
+export function getAssessmentHint(
   { role, isOwnerFacilitating }: Pick<ReviewSummary, 'role' | 'isOwnerFacilitating'>,
   assessment: Assessment | undefined,
-): ReviewCue | null {
+): ReviewHint | null {
   if (!assessment) return null;
   const { submissionStatus, remainingRisks, responses } = assessment;
   if (role === 'owner' && isOwnerFacilitating && responses.size === 0) return null;
@@ -38,20 +38,21 @@ export function getAssessmentCue(
   return { kind: 'incomplete', label: describeRemainingWork(assessment) };
 }
 
-/** The one cue on a Home card, most urgent first. */
-export function getReviewCue(
+/** The one hint on a Home card, most urgent first. */
+export function getReviewHint(
   review: ReviewSummary,
   assessment: Assessment | undefined,
-): ReviewCue | null {
-  const ownCue =
-    review.currentRound.status === 'open' ? getAssessmentCue(review, assessment) : null;
-  const overdueRoundAge = getOverdueRoundAge(review);
+): ReviewHint | null {
+  const assessmentHint =
+    review.currentRound.status === 'open' ? getAssessmentHint(review, assessment) : null;
+  const overdueRoundAgeDays = getOverdueRoundAgeDays(review);
 
-  if (ownCue?.kind === 'queued') return ownCue;
-  if (overdueRoundAge !== null) return { kind: 'overdue', label: `Open ${overdueRoundAge} days` };
-  if (ownCue?.kind === 'incomplete') return ownCue;
+  if (assessmentHint?.kind === 'queued') return assessmentHint;
+  if (overdueRoundAgeDays !== null)
+    return { kind: 'overdue', label: `Open ${overdueRoundAgeDays} days` };
+  if (assessmentHint?.kind === 'incomplete') return assessmentHint;
   if (review.extremeRiskCount > 0) {
     return { kind: 'extreme', label: `${review.extremeRiskCount} extreme` };
   }
-  return ownCue;
+  return assessmentHint;
 }

@@ -7,9 +7,9 @@ import { AppText } from '../../Common/AppText';
 import type { RiskEntry } from '../riskEntries';
 
 /** Each band's colour, name and number of risks. */
-export function MatrixKey({ entries }: { entries: readonly RiskEntry[] }): ReactElement {
+export function MatrixLegend({ entries }: { entries: readonly RiskEntry[] }): ReactElement {
   return (
-    <View style={styles.key}>
+    <View style={styles.legend}>
       {BANDS.map((band) => (
         <View key={band} style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: bandColors[band] }]} />
@@ -26,7 +26,7 @@ export function MatrixKey({ entries }: { entries: readonly RiskEntry[] }): React
 }
 
 const styles = StyleSheet.create({
-  key: {
+  legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
