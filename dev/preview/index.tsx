@@ -20,6 +20,7 @@ document.addEventListener(
   ({ target }) => {
     if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
       target.scrollLeft = 0;
+      target.scrollTop = 0;
     }
   },
   { capture: true },

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +16,7 @@ interface ChipProps {
 
 export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps): ReactElement {
   const labelColor = isSelected ? 'onFill' : 'secondaryText';
+  const maxWidth = useWindowDimensions().width - 2 * spacing.lg;
 
   return (
     <Touchable
@@ -25,7 +26,7 @@ export function Chip({ label, isSelected, onPress, trailingIcon }: ChipProps): R
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isSelected && styles.selected, { maxWidth }]}>
         <AppText
           variant="secondaryStrong"
           color={labelColor}
@@ -63,7 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
-    maxWidth: 240,
     minHeight: 34,
     paddingHorizontal: spacing.md,
     borderRadius: radii.round,

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 
 const SLIDE_ANIMATION = { duration: 220, easing: Easing.out(Easing.cubic) };
 const FADE_DURATION_MS = 140;
@@ -53,7 +53,8 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose
-        topInset={insets.top + spacing.md}
+        // Even the tallest sheet leaves enough of the backdrop to tap.
+        topInset={insets.top + sizes.touchTarget}
         onClose={onClose}
       >
         <BottomSheetScrollView tabIndex={0}>
