@@ -1,13 +1,16 @@
 import {
+  answerDialog,
   createEmailAddress,
   createTeam,
   createUser,
   expect,
   goOffline,
   restartApp,
+  tapButton,
   test,
 } from './support';
 import { requestSignInCode, signInWithEmail } from './support/accountScreens';
+import { getTopCard } from './support/assessmentScreens';
 
 test('a sign-in survives a restart', async ({ openApp }) => {
   const page = await openApp();
@@ -34,11 +37,11 @@ test('a wrong code shows "Code not valid" and offers a resend', async ({ openApp
 test('colleagues see a changed display name', async ({ openApp }) => {
   const team = await createTeam({ memberCount: 2 });
   const page = await openApp(team.participant);
-  await page.getByRole('button', { name: 'Settings' }).tap();
-  await page.getByRole('button', { name: /^Display name/ }).tap();
+  await tapButton(page, 'Settings');
+  await tapButton(page, /^Display name/);
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Dr Nair');
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
 
   await expect
     .poll(async () => (await team.getReview()).members.map(({ displayName }) => displayName))
@@ -47,26 +50,26 @@ test('colleagues see a changed display name', async ({ openApp }) => {
 
 test('signing out leaves nothing of the account on the phone', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await tapButton(page, 'Settings');
 
-  await page.getByRole('button', { name: 'Sign out' }).tap();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
+  await tapButton(page, 'Sign out');
+  await answerDialog(page, 'Sign out');
 
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 
 test('signing out with unsent answers warns first', async ({ openApp }) => {
   const page = await openApp((await createTeam()).owner);
-  await page.getByRole('button', { name: /^Q3 Project/ }).tap();
-  await page.getByRole('button', { name: 'Start swiping' }).tap();
-  await page.getByTestId('top-card').waitFor();
+  await tapButton(page, /^Q3 Project/);
+  await tapButton(page, 'Start swiping');
+  await getTopCard(page).waitFor();
   await goOffline(page);
-  await page.getByRole('button', { name: 'Not relevant' }).tap();
+  await tapButton(page, 'Not relevant');
   await page.getByText('1 answer saved on this phone').last().waitFor();
   await restartApp(page);
 
-  await page.getByRole('button', { name: 'Settings' }).tap();
-  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Sign out');
 
   await expect(page.getByText('Some answers have not been sent')).toBeVisible();
 });
@@ -74,10 +77,10 @@ test('signing out with unsent answers warns first', async ({ openApp }) => {
 test('deleting an account archives the reviews that it owns', async ({ openApp }) => {
   const team = await createTeam();
   const page = await openApp(team.owner);
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await tapButton(page, 'Settings');
 
-  await page.getByRole('button', { name: 'Delete account' }).tap();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete account' }).tap();
+  await tapButton(page, 'Delete account');
+  await answerDialog(page, 'Delete account');
 
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
   const { data: reviews } = await team.participant.api.GET('/reviews');

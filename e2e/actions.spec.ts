@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createTeam, expect, readData, test, type Team } from './support';
-import { tapButton } from './support/assessmentScreens';
+import { answerDialog, createTeam, expect, readData, tapButton, test, type Team } from './support';
 import { openActions, openResults, openRiskSheet } from './support/resultsScreens';
-import { answerDialog } from './support/reviewScreens';
 
 function listActions(team: Team) {
   return readData(team.owner.api.GET('/reviews/{review_id}/actions', team.reviewOptions));

@@ -1,14 +1,12 @@
-import { createTeam, dragByTouch, expect, restartApp, test } from './support';
+import { createTeam, dragByTouch, expect, restartApp, tapButton, test } from './support';
 import {
   answerCards,
   getRatingSheet,
-  getSavedAnswers,
   getTopCard,
   getTopCardOffset,
   openDeck,
   SWIPE_DISTANCE,
   swipeCard,
-  tapButton,
 } from './support/assessmentScreens';
 import { emulatePhone, SMALL_PHONE } from './support/phones';
 
@@ -68,7 +66,7 @@ test('Undo brings the card back and deletes its response', async ({ openApp }) =
 
   await expect(getTopCard(page)).toContainText('Key person leaves');
   await expect.poll(() => getTopCardOffset(page)).toBe(0);
-  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': null });
+  await expect.poll(() => team.getAnswers(team.owner)).toEqual({ 'Budget overrun': null });
 });
 
 test('an undone card can be swiped the other way', async ({ openApp }) => {
@@ -80,7 +78,7 @@ test('an undone card can be swiped the other way', async ({ openApp }) => {
 
   await answerCards(page, [[2, 3]]);
 
-  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': [2, 3] });
+  await expect.poll(() => team.getAnswers(team.owner)).toEqual({ 'Budget overrun': [2, 3] });
 });
 
 test('twelve fast taps answer twelve cards', async ({ openApp }) => {
@@ -106,9 +104,7 @@ test('dragging the rating sheet down leaves an unrated draft', async ({ openApp 
   await dragByTouch(getRatingSheet(page).getByRole('heading'), { deltaY: 300 });
 
   await expect(getRatingSheet(page)).toBeHidden();
-  await expect
-    .poll(() => getSavedAnswers(team, team.owner))
-    .toEqual({ 'Budget overrun': 'unrated' });
+  await expect.poll(() => team.getAnswers(team.owner)).toEqual({ 'Budget overrun': 'unrated' });
 });
 
 test('the deck resumes where it stopped after a restart', async ({ openApp }) => {
@@ -161,7 +157,7 @@ test('with reduced motion, cards can be swiped, rated and undone', async ({ open
   await tapButton(page, 'Undo');
 
   await expect(getTopCard(page).getByText('Key person leaves')).toBeInViewport();
-  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': [4, 5] });
+  await expect.poll(() => team.getAnswers(team.owner)).toEqual({ 'Budget overrun': [4, 5] });
 });
 
 test('a colleague’s new risk does not disturb a drag', async ({ openApp }) => {
@@ -179,5 +175,5 @@ test('a colleague’s new risk does not disturb a drag', async ({ openApp }) => 
   });
 
   await expect(getTopCard(page)).toContainText('Office floods');
-  await expect.poll(() => getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': null });
+  await expect.poll(() => team.getAnswers(team.owner)).toEqual({ 'Budget overrun': null });
 });

@@ -4,23 +4,23 @@ import {
   createTeam,
   disconnectServer,
   expect,
+  getVisibleText,
   goOffline,
   goOnline,
   reconnectServer,
   restartApp,
+  tapButton,
   test,
   type Team,
 } from './support';
 import {
   addOwnRisk,
   answerCards,
-  getSavedAnswers,
   openDeck,
   saveRating,
   submitFromDeck,
-  tapButton,
 } from './support/assessmentScreens';
-import { getVisibleText, openReview } from './support/reviewScreens';
+import { openReview } from './support/reviewScreens';
 
 /** Waits until Home has stored the review, its open deck and the user's responses on the phone. */
 async function waitForPrefetch(page: Page, team: Team): Promise<void> {
@@ -54,12 +54,12 @@ test('acceptance check 8: five offline swipes reach the server on reconnecting',
   await answerCards(page, [[4, 5], null, null, [2, 3], null]);
   await submitFromDeck(page);
   await expect(getVisibleText(page, 'Offline · 5 answers saved on this phone')).toBeVisible();
-  expect(await getSavedAnswers(team, team.owner)).toEqual({});
+  expect(await team.getAnswers(team.owner)).toEqual({});
 
   await goOnline(page);
 
   await expect(getVisibleText(colleaguePage, '1 of 3 submitted')).toBeVisible();
-  expect(await getSavedAnswers(team, team.owner)).toEqual({
+  expect(await team.getAnswers(team.owner)).toEqual({
     Fire: [4, 5],
     Flood: null,
     Fraud: null,
@@ -89,7 +89,7 @@ test('a round done on a flight arrives after landing, though the app was killed'
   await goOnline(page);
 
   await waitForSubmission(team);
-  expect(await getSavedAnswers(team, team.owner)).toEqual({
+  expect(await team.getAnswers(team.owner)).toEqual({
     'Budget overrun': [4, 5],
     'Key person leaves': [2, 3],
     'Supplier fails': null,
@@ -111,7 +111,7 @@ test('with the network up and the server down, Submit waits for the server', asy
   await reconnectServer(page);
 
   await waitForSubmission(team);
-  expect(await getSavedAnswers(team, team.owner)).toEqual({ 'Budget overrun': [3, 4] });
+  expect(await team.getAnswers(team.owner)).toEqual({ 'Budget overrun': [3, 4] });
 });
 
 test('with two devices, the last write to reach the server wins', async ({ openApp }) => {
@@ -128,7 +128,7 @@ test('with two devices, the last write to reach the server wins', async ({ openA
   await goOnline(page);
 
   await expect
-    .poll(() => getSavedAnswers(team, team.owner))
+    .poll(() => team.getAnswers(team.owner))
     .toEqual({ 'Budget overrun': null, 'Key person leaves': [2, 3] });
 });
 
@@ -136,7 +136,7 @@ test('with two devices, the last write to reach the server wins', async ({ openA
 async function createTeamInSecondRound() {
   const team = await createTeam({ builtInKey: 'projects' });
   await team.submitAnswers(team.owner, [[4, 5], null, [2, 3]]);
-  const previousAnswers = await getSavedAnswers(team, team.owner);
+  const previousAnswers = await team.getAnswers(team.owner);
   await team.closeRound();
   await team.startNextRound();
   return { team, previousAnswers };
@@ -155,7 +155,7 @@ test('an unchanged 30-risk round takes four taps from Home', async ({ openApp })
   await submitLastAnswersInFourTaps(await openApp(team.owner));
 
   await waitForSubmission(team);
-  expect(await getSavedAnswers(team, team.owner)).toEqual(previousAnswers);
+  expect(await team.getAnswers(team.owner)).toEqual(previousAnswers);
 });
 
 test('the same four taps work offline, after a missed round', async ({ openApp }) => {
@@ -170,5 +170,5 @@ test('the same four taps work offline, after a missed round', async ({ openApp }
   await goOnline(page);
 
   await waitForSubmission(team);
-  expect(await getSavedAnswers(team, team.owner)).toEqual(previousAnswers);
+  expect(await team.getAnswers(team.owner)).toEqual(previousAnswers);
 });

@@ -1,16 +1,13 @@
-import { createTeam, expect, test, type Answer } from './support';
+import { createTeam, expect, getVisibleText, tapButton, test, type Answer } from './support';
 import {
   addOwnRisk,
   answerCards,
-  getSavedAnswers,
   getTopCard,
   openDeck,
   openSummary,
   saveRating,
   submitFromDeck,
-  tapButton,
 } from './support/assessmentScreens';
-import { getVisibleText } from './support/reviewScreens';
 
 test('acceptance check 4: an unrated risk blocks Submit and is highlighted', async ({
   openApp,
@@ -77,9 +74,7 @@ test('acceptance check 11: an edit in a closed round is rejected with "Round clo
   const page = await openApp(team.participant);
   await openDeck(page);
   await answerCards(page, [[2, 2]]);
-  await expect
-    .poll(() => getSavedAnswers(team, team.participant))
-    .toEqual({ 'Budget overrun': [2, 2] });
+  await expect.poll(() => team.getAnswers(team.participant)).toEqual({ 'Budget overrun': [2, 2] });
   await tapButton(page, 'Summary');
   await tapButton(page, /^Budget overrun/);
   await team.closeRound();
@@ -87,7 +82,7 @@ test('acceptance check 11: an edit in a closed round is rejected with "Round clo
   await saveRating(page, 5, 5);
 
   await expect(page.getByRole('status')).toContainText('Round closed');
-  expect(await getSavedAnswers(team, team.participant)).toEqual({ 'Budget overrun': [2, 2] });
+  expect(await team.getAnswers(team.participant)).toEqual({ 'Budget overrun': [2, 2] });
 });
 
 test('an added risk reaches a colleague’s open deck', async ({ openApp }) => {
@@ -115,7 +110,7 @@ test('a member who has submitted answers a late risk and submits again', async (
   await submitFromDeck(page);
 
   await expect(page.getByRole('heading', { name: 'Results', exact: true })).toBeVisible();
-  expect(await getSavedAnswers(team, team.participant)).toEqual({
+  expect(await team.getAnswers(team.participant)).toEqual({
     'Budget overrun': [2, 2],
     'Office floods': [1, 5],
   });

@@ -1,11 +1,15 @@
-import { createEmailAddress, createTeam, createUser, expect, test, waitForEmail } from './support';
 import {
   answerDialog,
-  getMemberRow,
+  createEmailAddress,
+  createTeam,
+  createUser,
+  expect,
   getVisibleText,
-  openInvite,
-  sendInvites,
-} from './support/reviewScreens';
+  tapButton,
+  test,
+  waitForEmail,
+} from './support';
+import { getMemberRow, openInvite, sendInvites } from './support/reviewScreens';
 
 test('a participant’s invite emails the join code', async ({ openApp }) => {
   const team = await createTeam({ memberCount: 2 });
@@ -38,7 +42,7 @@ test('an invite that the mail server refuses can be retried from its row', async
   await openInvite(page);
   await sendInvites(page, `jonas@refused.example.com, ${createEmailAddress()}`);
 
-  await page.getByRole('button', { name: 'jonas@refused.example.com Email not sent Retry' }).tap();
+  await tapButton(page, 'jonas@refused.example.com Email not sent Retry');
 
   await expect(page.getByRole('status')).toContainText('Email not sent, try again');
 });
@@ -70,7 +74,7 @@ test.describe('an invitation on Home', () => {
     const { invitee } = await createInvitation();
     const page = await openApp(invitee);
 
-    await page.getByRole('button', { name: 'Accept' }).tap();
+    await tapButton(page, 'Accept');
 
     await expect(getMemberRow(page, 'Priya Nair (you)')).toContainText('Joined');
   });
@@ -79,7 +83,7 @@ test.describe('an invitation on Home', () => {
     const { team, invitee } = await createInvitation();
     const page = await openApp(invitee);
 
-    await page.getByRole('button', { name: 'Decline' }).tap();
+    await tapButton(page, 'Decline');
     await answerDialog(page, 'Decline');
 
     await expect(page.getByText('No reviews yet')).toBeVisible();

@@ -1,12 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import {
+  answerDialog,
+  chooseMenuItem,
   createLibrary,
   createTeam,
   createUser,
   dragByTouch,
   expect,
   readData,
+  tapButton,
   test,
   type TestUser,
 } from './support';
@@ -23,23 +26,22 @@ test('acceptance check 10: a custom library with a deleted risk makes a deck of 
   openApp,
 }) => {
   const page = await openApp(await createUser());
-  await page.getByRole('button', { name: 'New review' }).tap();
+  await tapButton(page, 'New review');
   await page.getByRole('textbox', { name: 'Title' }).fill('Move review');
-  await page.getByRole('button', { name: /^Library/ }).tap();
-  await page.getByRole('button', { name: 'Create library' }).tap();
+  await tapButton(page, /^Library/);
+  await tapButton(page, 'Create library');
   await page.getByRole('textbox', { name: 'Name' }).fill('Warehouse move');
   for (const title of ['Stock is lost', 'Leases overlap', 'The permit is late']) {
     await addLibraryRisk(page, title);
   }
-  await page.getByRole('button', { name: 'Options for Leases overlap' }).tap();
-  await page.getByRole('menuitem', { name: 'Delete' }).tap();
-  await page.getByRole('button', { name: 'Delete risk' }).tap();
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await chooseMenuItem(page, 'Options for Leases overlap', 'Delete');
+  await answerDialog(page, 'Delete risk');
+  await tapButton(page, 'Save');
 
   await page.getByRole('radio', { name: /^Warehouse move/ }).tap();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Move review');
-  await page.getByRole('button', { name: 'Save' }).tap();
-  await page.getByRole('button', { name: 'Start swiping' }).tap();
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Start swiping');
 
   await expect(page.getByText('1 of 2', { exact: true })).toBeVisible();
 });
@@ -48,10 +50,10 @@ test('acceptance check 12: a library in use is not deleted', async ({ openApp })
   const { owner } = await createTeam({ memberCount: 1 });
   const page = await openApp(owner);
   await openLibraries(page);
-  await page.getByRole('button', { name: /^Team risks/ }).tap();
+  await tapButton(page, /^Team risks/);
 
-  await page.getByRole('button', { name: 'Delete library' }).tap();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete library' }).tap();
+  await tapButton(page, 'Delete library');
+  await answerDialog(page, 'Delete library');
 
   await expect(page.getByText('Library in use')).toBeVisible();
   expect(await getFirstLibrary(owner)).toMatchObject({ name: 'Team risks', riskCount: 3 });
@@ -62,10 +64,10 @@ test('a deleted library leaves the list', async ({ openApp }) => {
   await createLibrary(user);
   const page = await openApp(user);
   await openLibraries(page);
-  await page.getByRole('button', { name: /^Team risks/ }).tap();
+  await tapButton(page, /^Team risks/);
 
-  await page.getByRole('button', { name: 'Delete library' }).tap();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete library' }).tap();
+  await tapButton(page, 'Delete library');
+  await answerDialog(page, 'Delete library');
 
   await expect(page.getByText('No libraries of your own yet')).toBeVisible();
 });
@@ -75,10 +77,10 @@ test('dragging a handle reorders the risks', async ({ openApp }) => {
   await createLibrary(user);
   const page = await openApp(user);
   await openLibraries(page);
-  await page.getByRole('button', { name: /^Team risks/ }).tap();
+  await tapButton(page, /^Team risks/);
 
   await dragByTouch(page.getByTestId('drag-handle').first(), { deltaY: 180, pressDurationMs: 300 });
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
 
   await expect
     .poll(async () => (await getFirstLibrary(user)).risks.map(({ title }) => title))
@@ -89,10 +91,10 @@ test('a duplicated built-in library is saved as an editable one', async ({ openA
   const user = await createUser();
   const page = await openApp(user);
   await openLibraries(page);
-  await page.getByRole('button', { name: /^Startup/ }).tap();
+  await tapButton(page, /^Startup/);
 
-  await page.getByRole('button', { name: 'Duplicate built-in' }).tap();
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Duplicate built-in');
+  await tapButton(page, 'Save');
 
   await expect
     .poll(() => getFirstLibrary(user))
@@ -102,9 +104,9 @@ test('a duplicated built-in library is saved as an editable one', async ({ openA
 test.describe('import', () => {
   async function openImport(page: Page) {
     await openLibraries(page);
-    await page.getByRole('button', { name: 'Create library' }).tap();
+    await tapButton(page, 'Create library');
     await page.getByRole('textbox', { name: 'Name' }).fill('Register');
-    await page.getByRole('button', { name: 'Import' }).tap();
+    await tapButton(page, 'Import');
   }
 
   test('a workbook is saved with the columns that the user chose', async ({ openApp }) => {
@@ -113,11 +115,11 @@ test.describe('import', () => {
     await openImport(page);
     await chooseImportSample(page, 'second-sheet-merged-cells.xlsx');
 
-    await page.getByRole('button', { name: /^Category:/ }).tap();
+    await tapButton(page, /^Category:/);
     await page.getByRole('radio', { name: 'None' }).tap();
     await page.getByRole('button', { name: 'Category: None' }).waitFor();
-    await page.getByRole('button', { name: 'Add 3 risks' }).tap();
-    await page.getByRole('button', { name: 'Save' }).tap();
+    await tapButton(page, 'Add 3 risks');
+    await tapButton(page, 'Save');
 
     await expect
       .poll(async () => (await getFirstLibrary(user)).risks.map(({ category }) => category))
@@ -129,7 +131,7 @@ test.describe('import', () => {
     await openImport(page);
 
     await page.getByRole('textbox', { name: /paste/ }).fill('- Fire, flood or storm\n- Fraud');
-    await page.getByRole('button', { name: 'Preview' }).tap();
+    await tapButton(page, 'Preview');
 
     await expect(page.getByText('2 risks found')).toBeVisible();
     await expect(page.getByText('Fire, flood or storm', { exact: true })).toBeVisible();

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { createEmailAddress, expect, test, type Answer } from './support';
+import { answerDialog, createEmailAddress, expect, tapButton, test, type Answer } from './support';
 import { signInWithEmail } from './support/accountScreens';
-import { answerCards, submitFromDeck, tapButton } from './support/assessmentScreens';
+import { answerCards, submitFromDeck } from './support/assessmentScreens';
 import { waitUntilLive } from './support/resultsScreens';
-import { answerDialog, joinWithCode, readJoinCode } from './support/reviewScreens';
+import { joinWithCode, readJoinCode } from './support/reviewScreens';
 
 /** Starts on Review detail or Invite, and ends on Results. Unswiped cards become not relevant. */
 async function swipeAndSubmit(page: Page, answers: Answer[]): Promise<void> {

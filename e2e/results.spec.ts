@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createTeam, expect, goOffline, restartApp, test, type Team } from './support';
-import { tapButton } from './support/assessmentScreens';
+import { createTeam, expect, goOffline, restartApp, tapButton, test, type Team } from './support';
 import { getResultRow, openResults, openRiskSheet } from './support/resultsScreens';
 import { submitForTeam } from './support/teamRatings';
 

@@ -1,7 +1,15 @@
-import { createTeam, expect, failRoute, goOffline, goOnline, test } from './support';
-import { openSummary, tapButton } from './support/assessmentScreens';
+import {
+  createTeam,
+  expect,
+  failRoute,
+  getVisibleText,
+  goOffline,
+  goOnline,
+  tapButton,
+  test,
+} from './support';
+import { openSummary } from './support/assessmentScreens';
 import { getResultRow, openResults, waitUntilLive } from './support/resultsScreens';
-import { getVisibleText } from './support/reviewScreens';
 import { submitForTeam } from './support/teamRatings';
 
 test('an open Results screen changes without a refresh', async ({ openApp }) => {

@@ -1,7 +1,13 @@
-import { createTeam, expect, holdRoute, test } from './support';
-import { tapButton } from './support/assessmentScreens';
-import { closeSheet, getResultRow, openResults, openRiskSheet } from './support/resultsScreens';
-import { answerDialog } from './support/reviewScreens';
+import {
+  answerDialog,
+  closeSheet,
+  createTeam,
+  expect,
+  holdRoute,
+  tapButton,
+  test,
+} from './support';
+import { getResultRow, openResults, openRiskSheet } from './support/resultsScreens';
 import { submitForTeam } from './support/teamRatings';
 
 test('someone alone gets a matrix by closing the round', async ({ openApp }) => {

@@ -6,11 +6,11 @@ import {
   expect,
   failRoute,
   listEmails,
+  tapButton,
   test,
   waitForEmail,
   type Team,
 } from './support';
-import { tapButton } from './support/assessmentScreens';
 import { openResults } from './support/resultsScreens';
 import { submitForTeam } from './support/teamRatings';
 

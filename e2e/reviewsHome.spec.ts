@@ -1,11 +1,15 @@
-import { createTeam, createUser, expect, goOffline, restartApp, test } from './support';
 import {
-  getMemberRow,
-  getReviewCard,
+  createTeam,
+  createUser,
+  expect,
   getVisibleText,
-  openReview,
-  readJoinCode,
-} from './support/reviewScreens';
+  goOffline,
+  restartApp,
+  tapButton,
+  test,
+} from './support';
+import { getTopCard } from './support/assessmentScreens';
+import { getMemberRow, getReviewCard, openReview, readJoinCode } from './support/reviewScreens';
 
 test('acceptance check 1: a new account sees "No reviews yet" and both buttons', async ({
   openApp,
@@ -21,17 +25,17 @@ test('acceptance check 2: a new review has an open round 1 and a 6-character cod
   openApp,
 }) => {
   const page = await openApp(await createUser());
-  await page.getByRole('button', { name: 'New review' }).tap();
+  await tapButton(page, 'New review');
   await page.getByRole('textbox', { name: 'Title' }).fill('Q3 Project');
   await page.getByRole('radio', { name: 'Project' }).tap();
   await page.getByRole('radio', { name: 'Weekly' }).tap();
-  await page.getByRole('button', { name: /^Library/ }).tap();
+  await tapButton(page, /^Library/);
   await page.getByRole('radio', { name: /^Projects/ }).tap();
 
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
 
   expect(await readJoinCode(page)).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
-  await page.getByRole('button', { name: 'Done' }).tap();
+  await tapButton(page, 'Done');
   await expect(getVisibleText(page, 'Project · Weekly · 30 risks')).toBeVisible();
   await expect(getVisibleText(page, 'Round 1')).toBeVisible();
   await expect(getVisibleText(page, 'Open')).toBeVisible();
@@ -40,14 +44,14 @@ test('acceptance check 2: a new review has an open round 1 and a 6-character cod
 test('from an empty Home, the first card is three taps and a title away', async ({ openApp }) => {
   const page = await openApp(await createUser());
 
-  await page.getByRole('button', { name: 'New review' }).tap();
+  await tapButton(page, 'New review');
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
   await page.keyboard.insertText('Office move');
   await expect(page.getByRole('button', { name: /^Library: Projects/ })).toBeVisible();
-  await page.getByRole('button', { name: 'Save' }).tap();
-  await page.getByRole('button', { name: 'Start swiping' }).tap();
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Start swiping');
 
-  await expect(page.getByTestId('top-card')).toBeVisible();
+  await expect(getTopCard(page)).toBeVisible();
 });
 
 test('search narrows Home to the matching reviews', async ({ openApp }) => {
@@ -55,7 +59,7 @@ test('search narrows Home to the matching reviews', async ({ openApp }) => {
   await createTeam({ owner, memberCount: 1, title: 'Zürich office move' });
   const page = await openApp(owner);
 
-  await page.getByRole('button', { name: 'Search reviews' }).tap();
+  await tapButton(page, 'Search reviews');
   await page.getByRole('textbox', { name: 'Search reviews' }).fill('zurich');
 
   await expect(getReviewCard(page, 'Q3 Project')).toBeHidden();

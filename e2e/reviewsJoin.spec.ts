@@ -1,9 +1,16 @@
-import { createEmailAddress, createTeam, createUser, expect, test } from './support';
+import {
+  createEmailAddress,
+  createTeam,
+  createUser,
+  expect,
+  getVisibleText,
+  tapButton,
+  test,
+} from './support';
 import { signInWithEmail } from './support/accountScreens';
 import {
   getMemberRow,
   getReviewCard,
-  getVisibleText,
   joinWithCode,
   openInvite,
   readJoinCode,
@@ -20,7 +27,7 @@ test('acceptance check 3: a joined review is on Home, and its owner sees the mem
   await joinWithCode(page, await readJoinCode(ownerPage));
 
   await expect(page.getByRole('heading', { name: 'Q3 Project' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await tapButton(page, 'Back');
   await expect(getReviewCard(page)).toContainText('0 of 2 submitted');
   await expect(getMemberRow(ownerPage, 'Priya Nair')).toContainText('Joined');
 });
@@ -39,7 +46,7 @@ test('a join link opens the review for someone who has already joined', async ({
   const team = await createTeam({ memberCount: 2 });
   const page = await openApp(team.participant, `/#/join/${team.joinCode}`);
 
-  await page.getByRole('button', { name: 'Join', exact: true }).tap();
+  await tapButton(page, 'Join');
 
   await expect(getVisibleText(page, '2 members')).toBeVisible();
 });
@@ -51,6 +58,6 @@ test('a join link keeps its code across a first sign-in', async ({ openApp }) =>
   await signInWithEmail(page, createEmailAddress());
 
   await expect(page.getByRole('textbox', { name: 'Join code' })).toHaveValue(team.joinCode);
-  await page.getByRole('button', { name: 'Join', exact: true }).tap();
+  await tapButton(page, 'Join');
   await expect(page.getByRole('heading', { name: 'Q3 Project' })).toBeVisible();
 });

@@ -1,11 +1,17 @@
-import { createTeam, createUser, expect, test } from './support';
 import {
   answerDialog,
-  chooseMemberMenuItem,
+  chooseMenuItem,
+  createTeam,
+  createUser,
+  expect,
+  getVisibleText,
+  tapButton,
+  test,
+} from './support';
+import {
   chooseReviewMenuItem,
   getMemberRow,
   getReviewCard,
-  getVisibleText,
   openReview,
   readJoinCode,
 } from './support/reviewScreens';
@@ -19,7 +25,7 @@ test('an edited title, cadence and description show on Review detail', async ({ 
   await page.getByRole('textbox', { name: 'Title' }).fill('Q4 Project');
   await page.getByRole('radio', { name: 'Quarterly' }).tap();
   await page.getByRole('textbox', { name: 'Description' }).fill('Think of the launch.');
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: 'Q4 Project' })).toBeVisible();
   await expect(getVisibleText(page, 'Project · Quarterly · 3 risks')).toBeVisible();
@@ -33,7 +39,7 @@ test('an owner who only facilitates is left out of "n of m"', async ({ openApp }
   await chooseReviewMenuItem(page, 'Edit review');
 
   await page.getByRole('checkbox', { name: 'I’m only facilitating' }).tap();
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
 
   await expect(getVisibleText(page, '0 of 1 submitted')).toBeVisible();
   await expect(getMemberRow(page, 'Alex Morgan (you)')).toContainText('Facilitating');
@@ -57,7 +63,7 @@ test('a retired risk is left out of the next round', async ({ openApp }) => {
   await openReview(page);
   await chooseReviewMenuItem(page, 'Risks');
 
-  await page.getByRole('button', { name: 'Retire Key person leaves' }).tap();
+  await tapButton(page, 'Retire Key person leaves');
   await expect(page.getByText('Retired from round 2')).toBeVisible();
   await team.closeRound();
   await team.startNextRound();
@@ -73,12 +79,12 @@ test('a removed member’s open screen loses access', async ({ openApp }) => {
   const page = await openApp(team.owner);
   await openReview(page);
 
-  await chooseMemberMenuItem(page, 'Priya Nair', 'Remove from review');
+  await chooseMenuItem(page, 'Options for Priya Nair', 'Remove from review');
   await answerDialog(page, 'Remove');
 
   await expect(getVisibleText(page, '1 member')).toBeVisible();
   await expect(participantPage.getByText('No longer available')).toBeVisible();
-  await participantPage.getByRole('button', { name: 'Go to your reviews' }).tap();
+  await tapButton(participantPage, 'Go to your reviews');
   await expect(participantPage.getByText('No reviews yet')).toBeVisible();
 });
 
@@ -103,6 +109,6 @@ test('an archived review stays on Home, marked as archived', async ({ openApp })
   await answerDialog(page, 'Archive');
 
   await expect(page.getByText('This review is archived')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await tapButton(page, 'Back');
   await expect(getReviewCard(page)).toContainText('Archived');
 });

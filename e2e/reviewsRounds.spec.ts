@@ -1,5 +1,14 @@
-import { createTeam, expect, listEmails, test, waitForEmail } from './support';
-import { answerDialog, getMemberRow, getVisibleText, openReview } from './support/reviewScreens';
+import {
+  answerDialog,
+  createTeam,
+  expect,
+  getVisibleText,
+  listEmails,
+  tapButton,
+  test,
+  waitForEmail,
+} from './support';
+import { getMemberRow, openReview } from './support/reviewScreens';
 
 test('a submission changes the progress and the member’s status without a refresh', async ({
   openApp,
@@ -20,7 +29,7 @@ test('"Close round" closes the round', async ({ openApp }) => {
   const page = await openApp(team.owner);
   await openReview(page);
 
-  await page.getByRole('button', { name: 'Close round' }).tap();
+  await tapButton(page, 'Close round');
   await answerDialog(page, 'Close round');
 
   await expect(getVisibleText(page, 'Closed')).toBeVisible();
@@ -34,7 +43,7 @@ test('"Reopen round" unlocks a member who had submitted', async ({ openApp }) =>
   const page = await openApp(team.owner);
   await openReview(page);
 
-  await page.getByRole('button', { name: 'Reopen round' }).tap();
+  await tapButton(page, 'Reopen round');
   await answerDialog(page, 'Reopen round');
 
   await expect(getVisibleText(page, 'Open')).toBeVisible();
@@ -48,7 +57,7 @@ test('"Start next round" on an open round moves everyone to round 2', async ({ o
   const page = await openApp(team.owner);
   await openReview(page);
 
-  await page.getByRole('button', { name: 'Start next round' }).tap();
+  await tapButton(page, 'Start next round');
   await answerDialog(page, 'Close and start round 2');
 
   await expect(getVisibleText(page, 'Round 2')).toBeVisible();
@@ -67,7 +76,7 @@ test('the round selector shows a past round’s progress and member statuses', a
   await openReview(page);
   await expect(getMemberRow(page, 'Priya Nair')).toContainText('Joined');
 
-  await page.getByRole('button', { name: 'Previous round' }).tap();
+  await tapButton(page, 'Previous round');
 
   await expect(getVisibleText(page, '1 of 2 submitted')).toBeVisible();
   await expect(getMemberRow(page, 'Priya Nair')).toContainText('Submitted');
@@ -80,7 +89,7 @@ test('"Remind" emails only the member who has not submitted', async ({ openApp }
   const page = await openApp(team.owner);
   await openReview(page);
 
-  await page.getByRole('button', { name: 'Remind 1' }).tap();
+  await tapButton(page, 'Remind 1');
   await answerDialog(page, 'Send reminder');
 
   await expect(getVisibleText(page, 'Reminded')).toBeVisible();

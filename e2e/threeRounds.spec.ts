@@ -1,21 +1,26 @@
 import type { Page } from '@playwright/test';
 
-import { createTeam, expect, readData, test, type Answer, type Team } from './support';
+import {
+  answerDialog,
+  closeSheet,
+  createTeam,
+  expect,
+  getVisibleText,
+  readData,
+  tapButton,
+  test,
+  type Answer,
+  type Team,
+} from './support';
 import {
   addOwnRisk,
   answerCards,
   getTopCard,
   saveRating,
   submitFromDeck,
-  tapButton,
 } from './support/assessmentScreens';
-import { closeSheet, getResultRow, openRiskSheet } from './support/resultsScreens';
-import {
-  answerDialog,
-  chooseReviewMenuItem,
-  getVisibleText,
-  openReview,
-} from './support/reviewScreens';
+import { getResultRow, openRiskSheet } from './support/resultsScreens';
+import { chooseReviewMenuItem, openReview } from './support/reviewScreens';
 
 /** Starts on Results, and ends on Review detail. */
 async function startRound(page: Page, roundNumber: number): Promise<void> {

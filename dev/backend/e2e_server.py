@@ -11,6 +11,7 @@ import uvicorn
 from dev.backend.database import create_temporary_database
 from dev.backend.inbox.app import create_inbox_app
 from dev.backend.inbox.emails import ReceivedEmail
+from dev.backend.inbox.refusals import create_refusals_router
 from dev.backend.inbox.smtp_sink import run_smtp_sink
 from dev.backend.server import allow_cross_origin_requests
 from dev.backend.settings import LOOPBACK_HOST, create_development_settings
@@ -26,13 +27,18 @@ async def serve_backend(database_url: str) -> None:
     listening_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     api_url = f"http://{LOOPBACK_HOST}:{listening_socket.getsockname()[1]}"
     emails: list[ReceivedEmail] = []
+    refused_recipients: set[str] = set()
+    inbox_app = create_inbox_app(emails)
+    inbox_app.include_router(create_refusals_router(refused_recipients))
 
-    async with run_smtp_sink(emails.append) as smtp_sink_port:
+    async with run_smtp_sink(
+        emails.append, refused_recipients=refused_recipients
+    ) as smtp_sink_port:
         settings = create_development_settings(
             database_url=database_url, smtp_sink_port=smtp_sink_port, public_url=api_url
         )
         app = create_app(settings)
-        app.mount("/inbox", create_inbox_app(emails))
+        app.mount("/inbox", inbox_app)
         config = uvicorn.Config(
             allow_cross_origin_requests(app),
             log_level="warning",

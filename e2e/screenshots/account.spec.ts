@@ -1,4 +1,12 @@
-import { captureScreen, createEmailAddress, createUser, expect, goOffline, test } from '../support';
+import {
+  captureScreen,
+  createEmailAddress,
+  createUser,
+  expect,
+  goOffline,
+  tapButton,
+  test,
+} from '../support';
 
 test('sign-in', async ({ openApp }) => {
   const page = await openApp();
@@ -7,11 +15,11 @@ test('sign-in', async ({ openApp }) => {
   await captureScreen(page, 'sign-in');
 
   await emailInput.fill('alex@example');
-  await page.getByRole('button', { name: 'Send me a code' }).tap();
+  await tapButton(page, 'Send me a code');
   await captureScreen(page, 'sign-in-invalid');
 
   await emailInput.fill(createEmailAddress('alex'));
-  await page.getByRole('button', { name: 'Send me a code' }).tap();
+  await tapButton(page, 'Send me a code');
   await page.getByRole('textbox', { name: 'Sign-in code' }).fill('482');
   await captureScreen(page, 'sign-in-code');
 
@@ -27,29 +35,29 @@ test('sign-in', async ({ openApp }) => {
 
 test('settings', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await tapButton(page, 'Settings');
   await captureScreen(page, 'settings');
 
-  await page.getByRole('button', { name: 'Delete account' }).tap();
+  await tapButton(page, 'Delete account');
   await captureScreen(page, 'settings-delete-account');
-  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await tapButton(page, 'Cancel');
 
-  await page.getByRole('button', { name: 'How scores work' }).tap();
+  await tapButton(page, 'How scores work');
   await captureScreen(page, 'settings-scores-help');
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await tapButton(page, 'Back');
 
-  await page.getByRole('button', { name: 'Privacy' }).tap();
+  await tapButton(page, 'Privacy');
   await captureScreen(page, 'settings-privacy');
 });
 
 test('settings with the longest name', async ({ openApp }) => {
   const displayName = 'Maximiliane Theodora Featherstonehaugh-Cholmondeley de Souza';
   const page = await openApp(await createUser(displayName));
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await tapButton(page, 'Settings');
   await captureScreen(page, 'settings-long-name');
 
-  await page.getByRole('button', { name: /^Display name/ }).tap();
+  await tapButton(page, /^Display name/);
   await page.getByRole('textbox', { name: 'Name' }).fill(`${displayName} III`);
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
   await captureScreen(page, 'settings-display-name-invalid');
 });

@@ -1,17 +1,16 @@
 import {
+  answerDialog,
+  captureLoadingAndError,
   captureScreen,
   createTeam,
   createUser,
   expect,
-  failRoute,
   goOffline,
-  holdRoute,
+  tapButton,
   test,
 } from '../support';
 import { addActions, LONG_RISKS } from './resultsData';
-import { tapButton } from '../support/assessmentScreens';
 import { openActions, openRiskSheet } from '../support/resultsScreens';
-import { answerDialog } from '../support/reviewScreens';
 
 test('actions and their editor', async ({ openApp }) => {
   const team = await createTeam({ memberCount: 4, builtInKey: 'projects' });
@@ -44,14 +43,10 @@ test('actions of a participant, offline', async ({ openApp }) => {
 test('actions while loading, failed and empty, then a first one', async ({ openApp }) => {
   const team = await createTeam();
   const page = await openApp(team.owner);
-  const restoreActions = await failRoute(page, 'GET /reviews/{review_id}/actions');
-  const releaseActions = await holdRoute(page, 'GET /reviews/{review_id}/actions');
-  await openActions(page);
-  await captureScreen(page, 'actions-loading');
-
-  releaseActions();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'actions-error');
+  const restoreActions = await captureLoadingAndError(page, 'actions', {
+    apiRoute: 'GET /reviews/{review_id}/actions',
+    openScreen: () => openActions(page),
+  });
 
   restoreActions();
   await tapButton(page, 'Try again');

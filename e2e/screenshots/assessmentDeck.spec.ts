@@ -1,11 +1,18 @@
-import { captureScreen, createTeam, dragByTouch, expect, goOffline, test } from '../support';
+import {
+  captureScreen,
+  createTeam,
+  dragByTouch,
+  expect,
+  goOffline,
+  tapButton,
+  test,
+} from '../support';
 import {
   answerCards,
   chooseRating,
   getRatingSheet,
   getTopCard,
   openDeck,
-  tapButton,
   waitForHintAnimation,
 } from '../support/assessmentScreens';
 

@@ -5,10 +5,11 @@ import {
   goOffline,
   goOnline,
   holdRoute,
+  tapButton,
   test,
   type Answer,
 } from '../support';
-import { openDeck, openSummary, saveRating, tapButton } from '../support/assessmentScreens';
+import { openDeck, openSummary, saveRating } from '../support/assessmentScreens';
 
 const RATINGS: Record<number, Answer> = { 0: [5, 4], 6: [2, 3], 14: [3, 4], 22: [2, 2] };
 const ANSWERS = Array.from({ length: 30 }, (_, index) => RATINGS[index] ?? null);

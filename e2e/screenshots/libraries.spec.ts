@@ -1,12 +1,13 @@
 import {
+  answerDialog,
+  captureLoadingAndError,
   captureScreen,
   createLibrary,
   createTeam,
   createUser,
   expect,
-  failRoute,
   goOffline,
-  holdRoute,
+  tapButton,
   test,
 } from '../support';
 import { chooseImportSample, openLibraries } from '../support/libraryScreens';
@@ -27,23 +28,19 @@ test('built-in libraries', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: /^Projects/ })).toBeVisible();
   await captureScreen(page, 'libraries-none-own');
 
-  const restoreRoute = await failRoute(page, 'GET /libraries/{library_id}');
-  const releaseRoute = await holdRoute(page, 'GET /libraries/{library_id}');
-  await page.getByRole('button', { name: /^Cybersecurity/ }).tap();
-  await captureScreen(page, 'library-loading');
-
-  releaseRoute();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'library-error');
+  const restoreRoute = await captureLoadingAndError(page, 'library', {
+    apiRoute: 'GET /libraries/{library_id}',
+    openScreen: () => tapButton(page, /^Cybersecurity/),
+  });
 
   restoreRoute();
-  await page.getByRole('button', { name: 'Try again' }).tap();
+  await tapButton(page, 'Try again');
   await expect(page.getByRole('button', { name: 'Duplicate built-in' })).toBeVisible();
   await captureScreen(page, 'library-built-in');
 
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await tapButton(page, 'Back');
   await goOffline(page);
-  await page.getByRole('button', { name: /^Pandemic/ }).tap();
+  await tapButton(page, /^Pandemic/);
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'library-offline');
 });
@@ -52,11 +49,11 @@ test('library picker', async ({ openApp }) => {
   const user = await createUser();
   await createLibrary(user, WAREHOUSE_RISKS, 'Warehouse move');
   const page = await openApp(user);
-  await page.getByRole('button', { name: 'New review' }).tap();
-  await page.getByRole('button', { name: /^Library/ }).tap();
+  await tapButton(page, 'New review');
+  await tapButton(page, /^Library/);
   await captureScreen(page, 'library-picker');
 
-  await page.getByRole('button', { name: 'Search libraries' }).tap();
+  await tapButton(page, 'Search libraries');
   await page.getByRole('textbox', { name: 'Search libraries' }).fill('aviation');
   await captureScreen(page, 'library-picker-no-match');
 });
@@ -67,16 +64,16 @@ test('library editor', async ({ openApp }) => {
   await createTeam({ owner, libraryId: library.id, memberCount: 1 });
   const page = await openApp(owner);
   await openLibraries(page);
-  await page.getByRole('button', { name: /^Warehouse move/ }).tap();
+  await tapButton(page, /^Warehouse move/);
   await expect(page.getByText('Two leases overlap')).toBeVisible();
   await captureScreen(page, 'library-editor');
 
-  await page.getByRole('button', { name: /^Staff decline/ }).tap();
+  await tapButton(page, /^Staff decline/);
   await captureScreen(page, 'library-risk-editor');
-  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await tapButton(page, 'Cancel');
 
-  await page.getByRole('button', { name: 'Delete library' }).tap();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete library' }).tap();
+  await tapButton(page, 'Delete library');
+  await answerDialog(page, 'Delete library');
   await expect(page.getByText('Library in use')).toBeVisible();
   await captureScreen(page, 'library-in-use');
 });
@@ -90,7 +87,7 @@ test('library editor with 1,000 of the longest risks', async ({ openApp }) => {
   await createLibrary(user, risks, 'Register'.padEnd(80, ' of the northern division'));
   const page = await openApp(user);
   await openLibraries(page);
-  await page.getByRole('button', { name: /^Register/ }).tap();
+  await tapButton(page, /^Register/);
   await expect(page.getByText('Risks 1–50')).toBeVisible();
   await captureScreen(page, 'library-editor-largest');
 });
@@ -98,21 +95,21 @@ test('library editor with 1,000 of the longest risks', async ({ openApp }) => {
 test('new library and import', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await openLibraries(page);
-  await page.getByRole('button', { name: 'Create library' }).tap();
+  await tapButton(page, 'Create library');
   await captureScreen(page, 'library-editor-empty');
 
-  await page.getByRole('button', { name: 'Import' }).tap();
+  await tapButton(page, 'Import');
   await captureScreen(page, 'import-source');
 
   await chooseImportSample(page, 'description-only-long-duplicate.csv');
   await expect(page.getByText('2 risks found')).toBeVisible();
   await captureScreen(page, 'import-warnings');
 
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await tapButton(page, 'Back');
   await chooseImportSample(page, 'second-sheet-merged-cells.xlsx');
   await expect(page.getByText('3 risks found')).toBeVisible();
   await captureScreen(page, 'import-preview');
 
-  await page.getByRole('button', { name: /^Title:/ }).tap();
+  await tapButton(page, /^Title:/);
   await captureScreen(page, 'import-column-sheet');
 });

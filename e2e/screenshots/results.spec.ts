@@ -1,10 +1,13 @@
 import {
+  captureLoadingAndError,
   captureScreen,
+  closeSheet,
   createTeam,
   expect,
   failRoute,
   goOffline,
   holdRoute,
+  tapButton,
   test,
 } from '../support';
 import {
@@ -14,8 +17,8 @@ import {
   submitRatings,
   TOP_RISK_TITLE,
 } from './resultsData';
-import { openSummary, tapButton } from '../support/assessmentScreens';
-import { closeSheet, openResults, openRiskSheet, waitUntilLive } from '../support/resultsScreens';
+import { openSummary } from '../support/assessmentScreens';
+import { openResults, openRiskSheet, waitUntilLive } from '../support/resultsScreens';
 
 test('results of a recurring review', async ({ openApp }) => {
   const team = await createTeamInThirdRound();
@@ -96,14 +99,10 @@ test('results while loading, failed, polling and empty', async ({ openApp }) => 
   const team = await createTeam();
   const page = await openApp(team.participant);
   await failRoute(page, 'GET /rounds/{round_id}/stream');
-  const restoreResults = await failRoute(page, 'GET /rounds/{round_id}/results');
-  const releaseResults = await holdRoute(page, 'GET /rounds/{round_id}/results');
-  await openResults(page);
-  await captureScreen(page, 'results-loading');
-
-  releaseResults();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'results-error');
+  const restoreResults = await captureLoadingAndError(page, 'results', {
+    apiRoute: 'GET /rounds/{round_id}/results',
+    openScreen: () => openResults(page),
+  });
 
   restoreResults();
   await expect(page.getByText('No submissions yet')).toBeVisible({ timeout: 20_000 });

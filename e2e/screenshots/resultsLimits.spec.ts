@@ -1,6 +1,5 @@
-import { captureScreen, createTeam, test, type Answer } from '../support';
+import { captureScreen, createTeam, tapButton, test, type Answer } from '../support';
 import { LONG_RISKS } from './resultsData';
-import { tapButton } from '../support/assessmentScreens';
 import { openResults, openRiskSheet } from '../support/resultsScreens';
 
 test('an archived review with 30 long-named risks in one cell', async ({ openApp }) => {

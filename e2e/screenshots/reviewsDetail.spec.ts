@@ -1,21 +1,19 @@
 import {
+  answerDialog,
+  captureLoadingAndError,
   captureScreen,
+  chooseMenuItem,
   createTeam,
   createUser,
   expect,
   failRoute,
+  getVisibleText,
   goOffline,
-  holdRoute,
+  restartAfterDays,
+  tapButton,
   test,
 } from '../support';
-import {
-  answerDialog,
-  chooseMemberMenuItem,
-  chooseReviewMenuItem,
-  getVisibleText,
-  openReview,
-  restartAfterDays,
-} from '../support/reviewScreens';
+import { chooseReviewMenuItem, openReview } from '../support/reviewScreens';
 
 async function createTeamInSecondRound() {
   const team = await createTeam({ builtInKey: 'projects', memberCount: 9 });
@@ -34,7 +32,7 @@ test('review detail for its owner', async ({ openApp }) => {
   await captureScreen(page, 'review');
 
   const restoreRoute = await failRoute(page, 'GET /rounds/{round_id}/members');
-  await page.getByRole('button', { name: 'Previous round' }).tap();
+  await tapButton(page, 'Previous round');
   await expect(page.getByText('Tap to try again.')).toBeVisible();
   await captureScreen(page, 'review-past-round-error');
 
@@ -42,7 +40,7 @@ test('review detail for its owner', async ({ openApp }) => {
   await page.getByText('Tap to try again.').tap();
   await expect(page.getByText('9 members')).toBeVisible();
   await captureScreen(page, 'review-past-round');
-  await page.getByRole('button', { name: 'Next round', exact: true }).tap();
+  await tapButton(page, 'Next round');
 
   for (const member of team.members.slice(0, 4)) await team.submitAnswers(member, [[3, 4]]);
   await expect(getVisibleText(page, 'You’ve submitted')).toBeVisible();
@@ -64,13 +62,13 @@ test('the owner’s confirmations', async ({ openApp }) => {
   await openReview(page);
 
   const dialogOpeners = {
-    close: () => page.getByRole('button', { name: 'Close round' }).tap(),
-    'next-round': () => page.getByRole('button', { name: 'Start next round' }).tap(),
-    remind: () => page.getByRole('button', { name: 'Remind 2' }).tap(),
+    close: () => tapButton(page, 'Close round'),
+    'next-round': () => tapButton(page, 'Start next round'),
+    remind: () => tapButton(page, 'Remind 2'),
     reopen: () => chooseReviewMenuItem(page, 'Reopen round'),
     'reset-code': () => chooseReviewMenuItem(page, 'Reset join code'),
     archive: () => chooseReviewMenuItem(page, 'Archive review'),
-    remove: () => chooseMemberMenuItem(page, 'Priya Nair', 'Remove from review'),
+    remove: () => chooseMenuItem(page, 'Options for Priya Nair', 'Remove from review'),
   };
   for (const [name, openDialog] of Object.entries(dialogOpeners)) {
     await openDialog();
@@ -91,9 +89,7 @@ test('review detail with an overdue round', async ({ openApp }) => {
   await goOffline(page);
   await captureScreen(page, 'review-offline');
 
-  await captureScreen(page, 'review-menu', () =>
-    page.getByRole('button', { name: 'Review options' }).tap(),
-  );
+  await captureScreen(page, 'review-menu', () => tapButton(page, 'Review options'));
 });
 
 test('review detail with the longest text', async ({ openApp }) => {
@@ -120,12 +116,8 @@ test('review detail that is not cached', async ({ openApp }) => {
   const team = await createTeam({ memberCount: 1 });
   await team.closeRound();
   const page = await openApp(team.owner);
-  await failRoute(page, 'GET /reviews/{review_id}');
-  const releaseRoute = await holdRoute(page, 'GET /reviews/{review_id}');
-  await openReview(page);
-  await captureScreen(page, 'review-loading');
-
-  releaseRoute();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'review-error');
+  await captureLoadingAndError(page, 'review', {
+    apiRoute: 'GET /reviews/{review_id}',
+    openScreen: () => openReview(page),
+  });
 });

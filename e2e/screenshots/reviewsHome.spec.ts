@@ -1,21 +1,19 @@
 import {
+  answerDialog,
+  captureLoadingAndError,
   captureScreen,
   createTeam,
   createUser,
   expect,
-  failRoute,
   goOffline,
-  holdRoute,
+  restartAfterDays,
   restartApp,
+  restartWithoutCache,
+  tapButton,
   test,
   type TestUser,
 } from '../support';
-import {
-  answerDialog,
-  getReviewCard,
-  restartAfterDays,
-  restartWithoutCache,
-} from '../support/reviewScreens';
+import { getReviewCard } from '../support/reviewScreens';
 
 async function createClosedTopicReview(owner: TestUser) {
   const team = await createTeam({
@@ -70,15 +68,10 @@ test('home without reviews', async ({ openApp }) => {
   await expect(page.getByText('No reviews yet')).toBeVisible();
   await captureScreen(page, 'home-empty');
 
-  await failRoute(page, 'GET /reviews');
-  const releaseRoute = await holdRoute(page, 'GET /reviews');
-  await restartWithoutCache(page);
-  await expect(page.getByLabel('Still loading')).toBeVisible();
-  await captureScreen(page, 'home-loading');
-
-  releaseRoute();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'home-error');
+  await captureLoadingAndError(page, 'home', {
+    apiRoute: 'GET /reviews',
+    openScreen: () => restartWithoutCache(page),
+  });
 });
 
 test('home with reviews', async ({ openApp }) => {
@@ -91,12 +84,12 @@ test('home with reviews', async ({ openApp }) => {
   await expect(page.getByText('22 cards to go')).toBeVisible();
   await captureScreen(page, 'home');
 
-  await page.getByRole('button', { name: 'Search reviews' }).tap();
+  await tapButton(page, 'Search reviews');
   await page.getByRole('textbox', { name: 'Search reviews' }).fill('ransom');
   await captureScreen(page, 'home-search');
   await page.getByRole('textbox', { name: 'Search reviews' }).fill('merger');
   await captureScreen(page, 'home-search-empty');
-  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await tapButton(page, 'Cancel');
 
   await goOffline(page);
   await restartApp(page);
@@ -120,7 +113,7 @@ test('home with an invitation and an archived review', async ({ openApp }) => {
   await expect(page.getByText('3 cards to go')).toBeVisible();
   await captureScreen(page, 'home-invitation');
 
-  await page.getByRole('button', { name: 'Decline' }).tap();
+  await tapButton(page, 'Decline');
   await captureScreen(page, 'home-decline');
 
   await answerDialog(page, 'Decline');

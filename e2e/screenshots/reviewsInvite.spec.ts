@@ -1,19 +1,16 @@
 import {
+  answerDialog,
   captureScreen,
   createEmailAddress,
   createTeam,
   createUser,
   expect,
+  getVisibleText,
   goOffline,
+  tapButton,
   test,
 } from '../support';
-import {
-  answerDialog,
-  getVisibleText,
-  openInvite,
-  openReview,
-  sendInvites,
-} from '../support/reviewScreens';
+import { openInvite, openReview, sendInvites } from '../support/reviewScreens';
 
 test('invite', async ({ openApp }) => {
   const team = await createTeam({ memberCount: 2 });
@@ -24,9 +21,7 @@ test('invite', async ({ openApp }) => {
   await expect(getVisibleText(page, 'Email not sent')).toBeVisible();
   await captureScreen(page, 'invite');
 
-  await captureScreen(page, 'invite-menu', () =>
-    page.getByRole('button', { name: 'Options for mei@example.com' }).tap(),
-  );
+  await captureScreen(page, 'invite-menu', () => tapButton(page, 'Options for mei@example.com'));
   await page.getByRole('menuitem', { name: 'Withdraw invitation' }).tap();
   await captureScreen(page, 'invite-withdraw');
   await answerDialog(page, 'Cancel');
@@ -38,7 +33,7 @@ test('invite', async ({ openApp }) => {
   await sendInvites(page, 'elena@example.com');
   await captureScreen(page, 'invite-offline');
 
-  await page.getByRole('button', { name: 'Enlarge the QR code' }).tap();
+  await tapButton(page, 'Enlarge the QR code');
   await captureScreen(page, 'invite-qr-code');
 });
 
@@ -70,7 +65,7 @@ test('200 members', async ({ openApp }) => {
   await expect(page.getByText('Your answers')).toBeVisible();
   await captureScreen(page, 'review-200-members');
 
-  await page.getByRole('button', { name: 'Invite' }).tap();
+  await tapButton(page, 'Invite');
   await expect(page.getByText('This review is full')).toBeVisible();
   await captureScreen(page, 'invite-200-members');
 });

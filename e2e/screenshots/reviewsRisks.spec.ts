@@ -1,5 +1,13 @@
-import { captureScreen, createTeam, expect, failRoute, holdRoute, test } from '../support';
-import { chooseReviewMenuItem, getVisibleText, openReview } from '../support/reviewScreens';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  createTeam,
+  expect,
+  getVisibleText,
+  tapButton,
+  test,
+} from '../support';
+import { chooseReviewMenuItem, openReview } from '../support/reviewScreens';
 
 test('risks of a review', async ({ openApp }) => {
   const team = await createTeam({ memberCount: 1 });
@@ -17,7 +25,7 @@ test('risks of a review', async ({ openApp }) => {
   await expect(page.getByText('Planning another round?')).toBeVisible();
   await captureScreen(page, 'review-risks-one-off');
 
-  await page.getByRole('button', { name: 'Search risks' }).tap();
+  await tapButton(page, 'Search risks');
   await page.getByRole('textbox', { name: 'Search risks' }).fill('flood');
   await captureScreen(page, 'review-risks-search-empty');
 });
@@ -26,15 +34,13 @@ test('risks that are not cached', async ({ openApp }) => {
   const team = await createTeam({ memberCount: 1 });
   await team.closeRound();
   const page = await openApp(team.owner);
-  await failRoute(page, 'GET /rounds/{round_id}/risks');
-  const releaseRoute = await holdRoute(page, 'GET /rounds/{round_id}/risks');
-  await openReview(page);
-  await chooseReviewMenuItem(page, 'Risks');
-  await captureScreen(page, 'review-risks-loading');
-
-  releaseRoute();
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await captureScreen(page, 'review-risks-error');
+  await captureLoadingAndError(page, 'review-risks', {
+    apiRoute: 'GET /rounds/{round_id}/risks',
+    async openScreen() {
+      await openReview(page);
+      await chooseReviewMenuItem(page, 'Risks');
+    },
+  });
 });
 
 test('1,000 risks for a participant', async ({ openApp }) => {

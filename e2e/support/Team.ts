@@ -59,12 +59,17 @@ export class Team {
     return member.id;
   }
 
-  async getResults(): Promise<Schemas['Results']> {
-    return readData(this.owner.api.GET('/rounds/{round_id}/results', await this.getRoundOptions()));
-  }
-
   async getResponses(user: TestUser): Promise<Schemas['OwnResponses']> {
     return readData(user.api.GET('/rounds/{round_id}/responses', await this.getRoundOptions()));
+  }
+
+  /** The user's responses on the server, by risk title. */
+  async getAnswers(user: TestUser): Promise<Record<string, Answer>> {
+    const { responses } = await this.getResponses(user);
+    const titles = new Map((await this.getDeck()).map(({ id, title }) => [id, title]));
+    return Object.fromEntries(
+      responses.map((response) => [titles.get(response.riskId), toAnswer(response)]),
+    );
   }
 
   /** Without `user`, creates the next one in the sequence of display names. */
@@ -144,4 +149,9 @@ export class Team {
 function buildResponse(riskId: string, answer: Answer): Schemas['ResponseInput'] {
   const [likelihood, impact] = Array.isArray(answer) ? answer : [];
   return { riskId, relevant: answer !== null, likelihood, impact };
+}
+
+function toAnswer({ relevant, likelihood, impact }: Schemas['OwnResponse']): Answer {
+  if (!relevant) return null;
+  return likelihood && impact ? [likelihood, impact] : 'unrated';
 }

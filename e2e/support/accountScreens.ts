@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { readSignInCode } from './inbox';
+import { tapButton } from './interactions';
 
 export async function requestSignInCode(page: Page, email: string): Promise<string> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).tap();
+  await tapButton(page, 'Send me a code');
   await page.getByRole('heading', { name: 'Check your email' }).waitFor();
   return readSignInCode(email);
 }

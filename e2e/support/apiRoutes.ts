@@ -5,7 +5,7 @@ import { getApiUrl } from './environment';
 import type { paths } from '../../src/api/schema';
 
 /** For example `'GET /rounds/{round_id}/results'`. */
-type ApiRoute = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} ${keyof paths}`;
+export type ApiRoute = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} ${keyof paths}`;
 type Failure = Partial<Schemas['ErrorBody']> & { status?: number };
 
 /** Keeps requests pending, for a loading state. The returned function lets them through. */

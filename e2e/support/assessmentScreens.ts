@@ -1,10 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { dragByTouch } from './gestures';
-import { closeSheet } from './resultsScreens';
+import { closeSheet, tapButton } from './interactions';
 import { openReview } from './reviewScreens';
-import type { Answer, Team } from './Team';
-import type { TestUser } from './users';
+import type { Answer } from './Team';
 
 /** More than a third of the screen's width. */
 export const SWIPE_DISTANCE = 170;
@@ -15,10 +14,6 @@ export function getTopCard(page: Page): Locator {
 
 export function getRatingSheet(page: Page): Locator {
   return page.getByRole('dialog', { name: /^Rate / });
-}
-
-export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 /** Starts on Home. */
@@ -52,11 +47,7 @@ export function swipeCard(page: Page, direction: 'left' | 'right'): Promise<void
   return dragByTouch(getTopCard(page), { deltaX });
 }
 
-export function getRatingOption(
-  page: Page,
-  scale: 'Likelihood' | 'Impact',
-  value: number,
-): Locator {
+function getRatingOption(page: Page, scale: 'Likelihood' | 'Impact', value: number): Locator {
   return page
     .getByRole('radiogroup', { name: scale })
     .getByRole('radio', { name: new RegExp(`^${value}`) });
@@ -74,15 +65,11 @@ export async function saveRating(page: Page, likelihood: number, impact: number)
   await expect(getRatingSheet(page)).toBeHidden();
 }
 
-export function dismissRatingSheet(page: Page): Promise<void> {
-  return closeSheet(getRatingSheet(page));
-}
-
 /** Answers the next cards of the deck with real drags. */
 export async function answerCards(page: Page, answers: Answer[]): Promise<void> {
   for (const answer of answers) {
     await swipeCard(page, answer === null ? 'left' : 'right');
-    if (answer === 'unrated') await dismissRatingSheet(page);
+    if (answer === 'unrated') await closeSheet(getRatingSheet(page));
     else if (answer) await saveRating(page, ...answer);
   }
 }
@@ -94,19 +81,8 @@ export async function addOwnRisk(page: Page, title: string): Promise<void> {
   await tapButton(page, 'Add');
 }
 
-/** Starts on the deck, with every card answered. */
+/** Starts on the deck. With cards remaining, it ends on the confirmation dialog. */
 export async function submitFromDeck(page: Page): Promise<void> {
   await tapButton(page, 'Summary');
   await tapButton(page, 'Submit');
-}
-
-/** The member's responses on the server, by risk title. */
-export async function getSavedAnswers(team: Team, user: TestUser): Promise<Record<string, Answer>> {
-  const { responses } = await team.getResponses(user);
-  const titles = new Map((await team.getDeck()).map(({ id, title }) => [id, title]));
-  const entries = responses.map(({ riskId, relevant, likelihood, impact }) => {
-    const rating = likelihood && impact ? [likelihood, impact] : 'unrated';
-    return [titles.get(riskId), relevant ? rating : null];
-  });
-  return Object.fromEntries(entries);
 }

@@ -2,24 +2,25 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from './environment';
+import { tapButton } from './interactions';
 
 const SAMPLE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server/tests/imports/samples');
 
 /** Starts on Home. */
 export async function openLibraries(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Settings' }).tap();
-  await page.getByRole('button', { name: 'Your libraries' }).tap();
+  await tapButton(page, 'Settings');
+  await tapButton(page, 'Your libraries');
 }
 
 /** Starts and ends in the library editor. */
 export async function addLibraryRisk(page: Page, title: string): Promise<void> {
-  await page.getByRole('button', { name: 'Add risk' }).tap();
+  await tapButton(page, 'Add risk');
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await page.getByRole('button', { name: 'Add', exact: true }).tap();
+  await tapButton(page, 'Add');
 }
 
 export async function chooseImportSample(page: Page, fileName: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).tap();
+  await tapButton(page, 'Choose a file');
   await (await fileChooser).setFiles(path.join(SAMPLE_DIRECTORY, fileName));
 }

@@ -36,11 +36,6 @@ export async function reconnectServer(page: Page): Promise<void> {
   await page.unroute(`${getApiUrl()}/**`, refuseConnection);
 }
 
-/** Like killing the app and opening it again: only what it persisted survives. */
-export async function restartApp(page: Page): Promise<void> {
-  await page.goto(getPreviewUrl());
-}
-
 async function fetchOutsideBrowser(route: Route): Promise<void> {
   await route.fulfill({ response: await route.fetch() });
 }

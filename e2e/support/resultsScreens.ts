@@ -1,11 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { tapButton } from './interactions';
 import { chooseReviewMenuItem, openReview } from './reviewScreens';
 
 /** Starts on Home. */
 export async function openResults(page: Page, reviewTitle?: string): Promise<void> {
   await openReview(page, reviewTitle);
-  await page.getByRole('button', { name: 'Results', exact: true }).tap();
+  await tapButton(page, 'Results');
   await expect(page.getByRole('tab', { name: 'Team' })).toBeVisible();
 }
 
@@ -17,14 +18,6 @@ export function getResultRow(page: Page, riskTitle: string): Locator {
 export async function openRiskSheet(page: Page, riskTitle: string): Promise<Locator> {
   await getResultRow(page, riskTitle).tap();
   return page.getByRole('dialog', { name: riskTitle });
-}
-
-/** Taps the backdrop above the sheet. */
-export async function closeSheet(sheet: Locator): Promise<void> {
-  await sheet
-    .getByRole('button', { name: 'Close', exact: true })
-    .tap({ position: { x: 20, y: 20 } });
-  await expect(sheet).toBeHidden();
 }
 
 export async function waitUntilLive(page: Page): Promise<void> {

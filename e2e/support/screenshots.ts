@@ -3,6 +3,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { findSeriousViolations, findSmallTargets } from './accessibility';
+import { failRoute, holdRoute, type ApiRoute } from './apiRoutes';
 import { PROJECT_DIRECTORY } from './environment';
 import { emulatePhone, SMALL_PHONE, STANDARD_PHONE } from './phones';
 
@@ -31,6 +32,30 @@ export async function captureScreen(
     expect.soft(await findSeriousViolations(page), `axe findings on ${size}/${name}`).toEqual([]);
     expect.soft(await findSmallTargets(page), `small targets on ${size}/${name}`).toEqual([]);
   }
+}
+
+interface LoadingOptions {
+  apiRoute: ApiRoute;
+  /** Opens the screen that requests `apiRoute`. */
+  openScreen: () => Promise<void>;
+}
+
+/** Captures `<name>-loading` and `<name>-error`. The route fails until the result is called. */
+export async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  { apiRoute, openScreen }: LoadingOptions,
+): Promise<() => void> {
+  const restoreRoute = await failRoute(page, apiRoute);
+  const releaseRoute = await holdRoute(page, apiRoute);
+  await openScreen();
+  await expect(page.getByLabel('Still loading').filter({ visible: true })).toBeVisible();
+  await captureScreen(page, `${name}-loading`);
+
+  releaseRoute();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+  return restoreRoute;
 }
 
 /** Reanimated animates from JavaScript, so only two equal captures show that it has finished. */

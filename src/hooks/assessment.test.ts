@@ -42,13 +42,24 @@ test('the actions keep their identity across swipes', async () => {
   expect(result.current.actions.saveResponse).toBe(saveResponse);
 });
 
-test('the pending count takes each card once, and leaves out undone ones', async () => {
+test('the pending count takes each card once', async () => {
   const { api, result, runAction } = await renderHookWithReview(useDeckHooks);
   await setNetworkConnected(api, false);
 
   await runAction(({ actions }) => {
     actions.saveResponse({ riskId: 'risk-1', relevant: true });
     actions.saveResponse({ riskId: 'risk-1', relevant: true, likelihood: 2, impact: 2 });
+  });
+
+  expect(result.current.pendingCount).toBe(1);
+});
+
+test('the pending count leaves out an undone card', async () => {
+  const { api, result, runAction } = await renderHookWithReview(useDeckHooks);
+  await setNetworkConnected(api, false);
+
+  await runAction(({ actions }) => {
+    actions.saveResponse({ riskId: 'risk-1', relevant: false });
     actions.saveResponse({ riskId: 'risk-2', relevant: false });
     actions.undoResponse('risk-2');
   });

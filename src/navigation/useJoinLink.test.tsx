@@ -1,15 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createSession } from '../testing/device';
 import { createUser } from '../testing/factories';
-import { fillInput } from '../testing/interactions';
+import { fillInput, openLink } from '../testing/interactions';
 import { renderApp } from '../testing/renderApp';
-
-async function openLink(url: string) {
-  const { calls } = jest.mocked(Linking.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener({ url })));
-}
 
 test.each(['riskdeck://join/K7M2QX', 'exp://127.0.0.1:8081/--/join/k7m2qx'])(
   'a cold start from %s opens Join with the code',

@@ -4,12 +4,6 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { advanceTime } from './device';
 import { createOwnResponse } from './factories';
-import { MockApi } from './mockApi';
-import { mockReview, type MockReviewOptions } from './mockReview';
-import { renderApp } from './renderApp';
-import type { Round } from '../api/types';
-
-export const ROUND_PARAMS = { reviewId: 'review-1', roundId: 'round-1' };
 
 export function createUnratedResponse(riskId: string) {
   return createOwnResponse({ riskId, likelihood: null, impact: null });
@@ -17,24 +11,6 @@ export function createUnratedResponse(riskId: string) {
 
 export function createNotRelevantResponse(riskId: string) {
   return { ...createUnratedResponse(riskId), relevant: false };
-}
-
-export async function renderRoundScreen(
-  initialRoute: 'Deck' | 'Summary',
-  options?: MockReviewOptions,
-) {
-  const api = new MockApi();
-  const server = mockReview(api, options);
-  await renderApp({ api, initialRoute, params: ROUND_PARAMS });
-
-  /** Changes the round on the server, and announces that on its stream. */
-  async function updateRound(changes: Partial<Round>) {
-    server.round = { ...server.round, ...changes };
-    api.streams.sendProgress(server.round);
-    await advanceTime(100);
-  }
-
-  return { api, server, updateRound };
 }
 
 /** Moves a finger through `translations` and ends the gesture, without letting React render. */

@@ -1,8 +1,11 @@
 import { render, type RenderOptions } from '@testing-library/react-native';
 
 import { AppShell } from '../AppShell';
-import { waitForStartUp } from './device';
+import { advanceTime, waitForStartUp } from './device';
+import { MockApi } from './mockApi';
+import { mockReview, type MockReviewOptions } from './mockReview';
 import { resolveTestOptions, type TestOptions } from './testOptions';
+import type { Round } from '../api/types';
 import type { RootStackParamList } from '../navigation/types';
 import { DataProvider } from '../providers/DataProvider';
 
@@ -35,4 +38,30 @@ export async function renderApp<RouteName extends keyof RootStackParamList>({
   );
   await waitForStartUp();
   return { api, services, unmount };
+}
+
+export interface ReviewScreenOptions extends MockReviewOptions {
+  /** Changes the mock API before the app starts. */
+  configureApi?: (api: MockApi) => void;
+}
+
+/** Opens a screen of the account's only review, on its current round. `server` is its state. */
+export async function renderReviewScreen(
+  initialRoute: keyof RootStackParamList,
+  options: ReviewScreenOptions = {},
+) {
+  const api = new MockApi();
+  const server = mockReview(api, options);
+  options.configureApi?.(api);
+  const params = { reviewId: server.review.id, roundId: server.round.id };
+  const { services } = await renderApp({ api, initialRoute, params });
+
+  /** Changes the round on the server, and announces that on its stream. */
+  async function updateRound(changes: Partial<Round>) {
+    server.round = { ...server.round, ...changes };
+    api.streams.sendProgress(server.round);
+    await advanceTime(100);
+  }
+
+  return { api, server, services, updateRound };
 }

@@ -1,7 +1,7 @@
 import { getImportSettings } from './importSettings';
 import { createImportPreview } from '../../testing/factories';
 
-const workbookPreview = createImportPreview({
+const WORKBOOK_PREVIEW = createImportPreview({
   sheets: ['Cover', 'Register'],
   sheetIndex: 1,
   columns: [
@@ -11,7 +11,9 @@ const workbookPreview = createImportPreview({
 });
 
 function getLayout(label: string, index: number) {
-  const setting = getImportSettings(workbookPreview).find((candidate) => candidate.label === label);
+  const setting = getImportSettings(WORKBOOK_PREVIEW).find(
+    (candidate) => candidate.label === label,
+  );
   return setting?.getLayout(index);
 }
 

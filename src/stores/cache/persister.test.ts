@@ -70,14 +70,26 @@ test('a damaged entry is dropped and the others are restored', async () => {
   expect(queryClient.getQueryData(queryKeys.reviews())).toHaveLength(1);
 });
 
-test('responses that could not be rewritten are not restored out of date', async () => {
-  const { account, restartApp } = await startAccountWithReview();
-  deviceStorage.beforeWrite = (key) => key === RESPONSES_KEY && Promise.reject(new Error('full'));
-  account.swipeLeft('risk-1');
-  await advanceTime();
+describe('responses that could not be rewritten', () => {
+  async function swipeWithFullStorage() {
+    const setup = await startAccountWithReview();
+    deviceStorage.beforeWrite = (key) => key === RESPONSES_KEY && Promise.reject(new Error('full'));
+    setup.account.swipeLeft('risk-1');
+    await advanceTime();
+    return setup;
+  }
 
-  expect(account.getNoticeMessage()).toMatch('could not be saved for offline use');
-  expect((await restartApp()).getAssessment()).toBeUndefined();
+  test('are reported to the user', async () => {
+    const { account } = await swipeWithFullStorage();
+
+    expect(account.getNoticeMessage()).toMatch('could not be saved for offline use');
+  });
+
+  test('are not restored out of date', async () => {
+    const { restartApp } = await swipeWithFullStorage();
+
+    expect((await restartApp()).getAssessment()).toBeUndefined();
+  });
 });
 
 test("starting another account removes the first one's cache", async () => {

@@ -54,20 +54,31 @@ test("a refusal leaves another round's Submit in the queue", async () => {
   expect(api.getRequests('POST /rounds/round-9/submit')).toHaveLength(1);
 });
 
-test('a refused added risk takes its response with it, and blocks nothing else', async () => {
-  const { api, server, account } = await startAccountWithReview();
-  api.failNextRequest(
-    'POST /rounds/round-1/risks',
-    409,
-    createErrorBody('duplicate_title', 'Retired.'),
-  );
+describe('a refused added risk', () => {
+  async function addRefusedRiskAndSwipe() {
+    const setup = await startAccountWithReview();
+    const { api, account } = setup;
+    const errorBody = createErrorBody('duplicate_title', 'Retired.');
+    api.failNextRequest('POST /rounds/round-1/risks', 409, errorBody);
+    account.rateRisk(account.actions.addRisk({ title: 'Flood' }).risk!.id, 2, 5);
+    account.swipeLeft('risk-1');
+    await advanceTime();
+    return setup;
+  }
 
-  account.rateRisk(account.actions.addRisk({ title: 'Flood' }).risk!.id, 2, 5);
-  account.swipeLeft('risk-1');
-  await advanceTime();
+  test('discards only its own response', async () => {
+    const { server } = await addRefusedRiskAndSwipe();
 
-  expect(server.ownResponses.responses).toMatchObject([{ riskId: 'risk-1' }]);
-  expect(account.getRefusalMessages()).toEqual(['Retired. “Flood” was not added to “Q3 Project”.']);
+    expect(server.ownResponses.responses).toMatchObject([{ riskId: 'risk-1' }]);
+  });
+
+  test('is reported to the user', async () => {
+    const { account } = await addRefusedRiskAndSwipe();
+
+    expect(account.getRefusalMessages()).toEqual([
+      'Retired. “Flood” was not added to “Q3 Project”.',
+    ]);
+  });
 });
 
 describe('responses refused with "Round closed"', () => {

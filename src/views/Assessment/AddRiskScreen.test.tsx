@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseRating, renderRoundScreen } from '../../testing/assessmentScreens';
+import { chooseRating } from '../../testing/assessmentScreens';
 import { fillInput, pressButton } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 async function enterRiskTitle(title: string) {
-  const rendered = await renderRoundScreen('Deck');
+  const rendered = await renderReviewScreen('Deck');
   await pressButton('Add a risk of your own');
   await fillInput('Title', title);
   return rendered;

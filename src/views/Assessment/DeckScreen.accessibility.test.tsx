@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { chooseRating, renderRoundScreen } from '../../testing/assessmentScreens';
+import { chooseRating } from '../../testing/assessmentScreens';
 import { createDeck } from '../../testing/factories';
 import { pressButton } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 test('a round can be finished with buttons alone', async () => {
-  const { server } = await renderRoundScreen('Deck', { deck: createDeck(2) });
+  const { server } = await renderReviewScreen('Deck', { deck: createDeck(2) });
 
   await pressButton('Relevant');
   await chooseRating(4, 5);
@@ -22,7 +23,7 @@ test('a round can be finished with buttons alone', async () => {
 });
 
 test('a screen reader announces each new card', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   await pressButton('Not relevant');
 
@@ -32,14 +33,14 @@ test('a screen reader announces each new card', async () => {
 });
 
 test('the cards behind the top one are hidden from screen readers', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   expect(screen.getByText('Budget overrun')).toBeOnTheScreen();
   expect(screen.queryByText('Key person leaves')).toBeNull();
 });
 
 test('the rating sheet is announced instead of the next card', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   await pressButton('Relevant');
 
@@ -49,7 +50,7 @@ test('the rating sheet is announced instead of the next card', async () => {
 });
 
 test('the deck is hidden from screen readers while the rating sheet is open', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   await pressButton('Relevant');
 

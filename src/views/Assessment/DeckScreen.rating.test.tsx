@@ -1,15 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import {
-  chooseRating,
-  dragCard,
-  getRatingOption,
-  renderRoundScreen,
-} from '../../testing/assessmentScreens';
+import { chooseRating, dragCard, getRatingOption } from '../../testing/assessmentScreens';
 import { pressAndroidBack, pressButton, testOnAndroid } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 async function openRatingSheet() {
-  const { server } = await renderRoundScreen('Deck');
+  const { server } = await renderReviewScreen('Deck');
   await dragCard('risk-1', [400]);
   return server;
 }

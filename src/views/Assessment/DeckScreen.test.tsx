@@ -6,19 +6,13 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { ScreenStackItem } from 'react-native-screens';
 import { isWorkletFunction } from 'react-native-worklets';
 
-import {
-  createNotRelevantResponse,
-  dragCard,
-  fireDrag,
-  renderRoundScreen,
-  ROUND_PARAMS,
-} from '../../testing/assessmentScreens';
+import { createNotRelevantResponse, dragCard, fireDrag } from '../../testing/assessmentScreens';
 import { advanceTime } from '../../testing/device';
 import { createDeck, createOwnResponses, createRisk } from '../../testing/factories';
 import { pressButton } from '../../testing/interactions';
 import { MockApi } from '../../testing/mockApi';
 import { mockReview } from '../../testing/mockReview';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp, renderReviewScreen } from '../../testing/renderApp';
 
 jest.mock('expo-haptics');
 
@@ -31,7 +25,7 @@ test('React does not render while the finger moves', async () => {
   await renderApp({
     api,
     initialRoute: 'Deck',
-    params: ROUND_PARAMS,
+    params: { reviewId: 'review-1', roundId: 'round-1' },
     wrapper: (props) => <Profiler id="app" onRender={onRender} {...props} />,
   });
   await advanceTime(2000);
@@ -43,7 +37,7 @@ test('React does not render while the finger moves', async () => {
 });
 
 test('the drag’s callbacks are worklets, so it runs on the UI thread', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   const { onChange, onEnd } = (getByGestureTestId('swipe-risk-1') as PanGesture).handlers;
 
@@ -51,13 +45,13 @@ test('the drag’s callbacks are worklets, so it runs on the UI thread', async (
 });
 
 test('the iOS back gesture is off', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)?.props.gestureEnabled).toBe(false);
 });
 
 test('a drag ticks once as it passes the commit distance', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   await dragCard('risk-1', [100, 300, 400, 20]);
 
@@ -65,7 +59,7 @@ test('a drag ticks once as it passes the commit distance', async () => {
 });
 
 test('a committed swipe plays a haptic', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   await dragCard('risk-1', [-400]);
 
@@ -73,7 +67,7 @@ test('a committed swipe plays a haptic', async () => {
 });
 
 test('the next card does not wait for the server', async () => {
-  const { api } = await renderRoundScreen('Deck');
+  const { api } = await renderReviewScreen('Deck');
   api.holdNextReply('PUT /rounds/round-1/responses');
 
   await dragCard('risk-1', [-400]);
@@ -82,7 +76,7 @@ test('the next card does not wait for the server', async () => {
 });
 
 test('a drag that the system cancels answers nothing', async () => {
-  const { server } = await renderRoundScreen('Deck');
+  const { server } = await renderReviewScreen('Deck');
 
   await dragCard('risk-1', [-400], State.CANCELLED);
 
@@ -90,7 +84,7 @@ test('a drag that the system cancels answers nothing', async () => {
 });
 
 test('taps during the exit animation each answer the next card', async () => {
-  const { server } = await renderRoundScreen('Deck');
+  const { server } = await renderReviewScreen('Deck');
 
   fireEvent.press(screen.getByRole('button', { name: 'Not relevant' }));
   fireEvent.press(screen.getByRole('button', { name: 'Not relevant' }));
@@ -100,7 +94,7 @@ test('taps during the exit animation each answer the next card', async () => {
 });
 
 test('swipes during the exit animation each answer the next card', async () => {
-  const { server } = await renderRoundScreen('Deck');
+  const { server } = await renderReviewScreen('Deck');
 
   await dragCard('risk-1', [-400]);
   await dragCard('risk-2', [-400]);
@@ -114,7 +108,7 @@ test('swipes during the exit animation each answer the next card', async () => {
 });
 
 test('a drag that ends after a button has answered its card changes nothing', async () => {
-  const { server } = await renderRoundScreen('Deck');
+  const { server } = await renderReviewScreen('Deck');
 
   await act(async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Not relevant' }));
@@ -126,7 +120,7 @@ test('a drag that ends after a button has answered its card changes nothing', as
 });
 
 test('the top card stays when the server puts a colleague’s risk before it', async () => {
-  const { server, updateRound } = await renderRoundScreen('Deck');
+  const { server, updateRound } = await renderReviewScreen('Deck');
 
   server.deck = [createRisk({ id: 'risk-4', title: 'Office floods' }), ...server.deck];
   await updateRound({ riskCount: 4 });
@@ -136,20 +130,20 @@ test('the top card stays when the server puts a colleague’s risk before it', a
 });
 
 test('a deck of 1,000 risks mounts four cards', async () => {
-  await renderRoundScreen('Deck', { deck: createDeck(1000, { description: 'Card text' }) });
+  await renderReviewScreen('Deck', { deck: createDeck(1000, { description: 'Card text' }) });
 
   expect(screen.getAllByText('Card text', { includeHiddenElements: true })).toHaveLength(4);
 });
 
 test('Undo is disabled on the first card', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
 test('Undo reaches a card that was answered before the deck was opened', async () => {
   const ownResponses = createOwnResponses({ responses: [createNotRelevantResponse('risk-1')] });
-  await renderRoundScreen('Deck', { ownResponses });
+  await renderReviewScreen('Deck', { ownResponses });
 
   await pressButton('Undo');
 
@@ -157,7 +151,7 @@ test('Undo reaches a card that was answered before the deck was opened', async (
 });
 
 test('only the first card explains the swipe', async () => {
-  await renderRoundScreen('Deck');
+  await renderReviewScreen('Deck');
   expect(getTopCard()).toHaveTextContent(/Swipe left for no, right for yes/);
 
   await pressButton('Not relevant');
@@ -166,7 +160,7 @@ test('only the first card explains the swipe', async () => {
 });
 
 test('the deck ends by asking what is missing', async () => {
-  await renderRoundScreen('Deck', { deck: createDeck(1) });
+  await renderReviewScreen('Deck', { deck: createDeck(1) });
 
   await pressButton('Not relevant');
 
@@ -174,7 +168,7 @@ test('the deck ends by asking what is missing', async () => {
 });
 
 test('closing the round replaces the open deck', async () => {
-  const { updateRound } = await renderRoundScreen('Deck');
+  const { updateRound } = await renderReviewScreen('Deck');
 
   await updateRound({ status: 'closed' });
 
@@ -183,7 +177,7 @@ test('closing the round replaces the open deck', async () => {
 });
 
 test('a gateway’s 404 leaves the cached deck usable', async () => {
-  const { api } = await renderRoundScreen('Deck');
+  const { api } = await renderReviewScreen('Deck');
 
   api.onGet('/reviews/review-1').reply(404, '404 page not found');
   api.streams.endAll();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createUnratedResponse, renderRoundScreen } from '../../testing/assessmentScreens';
+import { createUnratedResponse } from '../../testing/assessmentScreens';
 import { setNetworkConnected } from '../../testing/device';
 import {
   createDeck,
@@ -9,10 +9,11 @@ import {
   createSubmittedResponses,
 } from '../../testing/factories';
 import { pressButton } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 function renderSummary({ riskCount = 1, response = createOwnResponse() } = {}) {
   const ownResponses = createOwnResponses({ responses: [response] });
-  return renderRoundScreen('Summary', { deck: createDeck(riskCount), ownResponses });
+  return renderReviewScreen('Summary', { deck: createDeck(riskCount), ownResponses });
 }
 
 test('an unrated risk blocks Submit', async () => {
@@ -36,7 +37,7 @@ test('Results opens only once the server has accepted Submit', async () => {
 });
 
 test('Back from Results skips the deck and Summary', async () => {
-  await renderRoundScreen('Deck', { deck: createDeck(1) });
+  await renderReviewScreen('Deck', { deck: createDeck(1) });
   await pressButton('Not relevant');
   await pressButton('Check your answers');
   await pressButton('Submit');
@@ -60,7 +61,10 @@ test('a refused Submit stays on Summary and gives the reason', async () => {
 test('a refused second Submit does not open Results', async () => {
   const responses = [createOwnResponse({ isSubmitted: true })];
   const ownResponses = createOwnResponses({ responses, isSubmitted: true });
-  const { api, server } = await renderRoundScreen('Summary', { deck: createDeck(1), ownResponses });
+  const { api, server } = await renderReviewScreen('Summary', {
+    deck: createDeck(1),
+    ownResponses,
+  });
   await setNetworkConnected(api, false);
   await pressButton(/Budget overrun/);
   await pressButton('Not relevant');
@@ -115,7 +119,7 @@ test('offline, Submit waits for a connection', async () => {
 
 test('a risk added after submitting leads back to the deck', async () => {
   const ownResponses = createSubmittedResponses([createOwnResponse()]);
-  await renderRoundScreen('Summary', { deck: createDeck(2), ownResponses });
+  await renderReviewScreen('Summary', { deck: createDeck(2), ownResponses });
 
   await pressButton(/1 new card to swipe/);
 

@@ -4,7 +4,6 @@ import {
   chooseRating,
   createNotRelevantResponse,
   getRatingOption,
-  renderRoundScreen,
 } from '../../testing/assessmentScreens';
 import {
   createOwnResponse,
@@ -14,6 +13,7 @@ import {
   createSubmittedResponses,
 } from '../../testing/factories';
 import { pressButton } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 const RESPONSES = [
   createOwnResponse({ riskId: 'risk-1', likelihood: 2, impact: 3 }),
@@ -22,7 +22,7 @@ const RESPONSES = [
 ];
 
 function renderSummary(ownResponses = createOwnResponses({ responses: RESPONSES })) {
-  return renderRoundScreen('Summary', { ownResponses });
+  return renderReviewScreen('Summary', { ownResponses });
 }
 
 async function editRating(riskTitle: RegExp, likelihood: number, impact: number) {
@@ -136,7 +136,7 @@ test('an archived review says so', async () => {
     currentRound: createRound({ status: 'closed' }),
   });
 
-  await renderRoundScreen('Summary', { review });
+  await renderReviewScreen('Summary', { review });
 
   expect(screen.getByText('Review archived')).toBeOnTheScreen();
 });

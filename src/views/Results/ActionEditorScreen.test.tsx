@@ -15,7 +15,7 @@ import {
   pressControl,
   testOnAndroid,
 } from '../../testing/interactions';
-import { renderActions, renderResults } from '../../testing/resultsScreens';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 const UPDATE_ROUTE = 'PATCH /actions/action-1';
 const ACTION = createAction({
@@ -25,7 +25,7 @@ const ACTION = createAction({
 
 async function openEditor(colleagues = [createMember()]) {
   const review = createReview({ members: [createCurrentMember(), ...colleagues] });
-  const view = await renderActions({ review, actions: [ACTION] });
+  const view = await renderReviewScreen('Actions', { review, actions: [ACTION] });
   view.api.onPatch('/actions/action-1').reply(200, ACTION);
   await pressButton('Agree a spending cap');
   return view;
@@ -37,7 +37,7 @@ async function chooseAssignee(name: string) {
 }
 
 test('a new action needs only its text', async () => {
-  const { api } = await renderResults();
+  const { api } = await renderReviewScreen('Results');
   api.onPost('/reviews/review-1/actions').reply(200, createAction());
   await pressButton('Key person leaves');
   await pressButton('Add action');

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { setNetworkConnected } from '../../testing/device';
 import { createAction } from '../../testing/factories';
 import { pressButton, pressControl } from '../../testing/interactions';
-import { renderActions } from '../../testing/resultsScreens';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 test('without actions, the screen leads to Results', async () => {
-  await renderActions();
+  await renderReviewScreen('Actions');
 
   await pressButton('Choose a risk to act on');
 
@@ -14,7 +14,7 @@ test('without actions, the screen leads to Results', async () => {
 });
 
 test('overdue actions come first and completed ones last', async () => {
-  await renderActions({
+  await renderReviewScreen('Actions', {
     actions: [
       createAction({ id: 'action-1', text: 'Task A', isCompleted: true }),
       createAction({ id: 'action-2', text: 'Task B' }),
@@ -30,7 +30,7 @@ test('overdue actions come first and completed ones last', async () => {
 
 test('"Assigned to me" hides the other actions', async () => {
   const assignee = { id: 'member-1', displayName: 'Alex Morgan' };
-  await renderActions({
+  await renderReviewScreen('Actions', {
     actions: [createAction(), createAction({ id: 'action-2', text: 'Hire a deputy', assignee })],
   });
 
@@ -41,7 +41,7 @@ test('"Assigned to me" hides the other actions', async () => {
 });
 
 test.each([false, true])('the checkbox reverses isCompleted = %s', async (isCompleted) => {
-  const { api } = await renderActions({ actions: [createAction({ isCompleted })] });
+  const { api } = await renderReviewScreen('Actions', { actions: [createAction({ isCompleted })] });
   api.onPatch('/actions/action-1').reply(200, createAction({ isCompleted: !isCompleted }));
 
   await pressControl('checkbox', 'Done: Agree a spending cap');
@@ -50,7 +50,7 @@ test.each([false, true])('the checkbox reverses isCompleted = %s', async (isComp
 });
 
 test('an action that could not be completed stays open', async () => {
-  const { api } = await renderActions({ actions: [createAction()] });
+  const { api } = await renderReviewScreen('Actions', { actions: [createAction()] });
   await setNetworkConnected(api, false);
 
   await pressControl('checkbox', 'Done: Agree a spending cap');
@@ -60,7 +60,7 @@ test('an action that could not be completed stays open', async () => {
 });
 
 test('an action that the member may not edit has an explanation in place of controls', async () => {
-  await renderActions({ actions: [createAction({ canEdit: false })] });
+  await renderReviewScreen('Actions', { actions: [createAction({ canEdit: false })] });
 
   expect(screen.getByText(/^An action can be changed by its author/)).toBeOnTheScreen();
   expect(screen.queryByRole(/checkbox|button/, { name: /Agree a spending cap/ })).toBeNull();

@@ -1,12 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime, setNetworkConnected } from '../../testing/device';
 import { createErrorBody, createReview, createRound } from '../../testing/factories';
-import { getButtonNames, MIXED_RESULTS, renderResults } from '../../testing/resultsScreens';
+import { getButtonNames, pullToRefresh } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
+import { MIXED_RESULTS } from '../../testing/resultsScreens';
 
 test('the tag reads "Live" once the stream delivers', async () => {
-  const { api } = await renderResults();
+  const { api } = await renderReviewScreen('Results');
 
   api.streams.sendProgress(createRound());
 
@@ -14,13 +16,13 @@ test('the tag reads "Live" once the stream delivers', async () => {
 });
 
 test('the tag gives the polling interval when the stream fails', async () => {
-  await renderResults({ configureApi: (api) => (api.streams.status = 500) });
+  await renderReviewScreen('Results', { configureApi: (api) => (api.streams.status = 500) });
 
   expect(screen.getByText('Every 15 s')).toBeOnTheScreen();
 });
 
 test('the tag reads "Closed" for a closed round', async () => {
-  await renderResults({
+  await renderReviewScreen('Results', {
     review: createReview({ currentRound: createRound({ status: 'closed' }) }),
   });
 
@@ -28,7 +30,7 @@ test('the tag reads "Closed" for a closed round', async () => {
 });
 
 test('the tag reads "Offline" without a network', async () => {
-  const { api } = await renderResults();
+  const { api } = await renderReviewScreen('Results');
 
   await setNetworkConnected(api, false);
 
@@ -36,7 +38,7 @@ test('the tag reads "Offline" without a network', async () => {
 });
 
 test('streamed results appear on the matrix', async () => {
-  const { api } = await renderResults();
+  const { api } = await renderReviewScreen('Results');
 
   api.streams.sendResults(MIXED_RESULTS);
   await advanceTime();
@@ -45,7 +47,7 @@ test('streamed results appear on the matrix', async () => {
 });
 
 test('streamed results are announced to a screen reader', async () => {
-  const { api } = await renderResults();
+  const { api } = await renderReviewScreen('Results');
 
   api.streams.sendResults(MIXED_RESULTS);
   await advanceTime();
@@ -56,17 +58,16 @@ test('streamed results are announced to a screen reader', async () => {
 });
 
 test('pull to refresh loads the latest results', async () => {
-  const { server } = await renderResults();
+  const { server } = await renderReviewScreen('Results');
   server.results = MIXED_RESULTS;
 
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
-  await advanceTime();
+  await pullToRefresh();
 
   expect(getButtonNames(/^Dot/)).toHaveLength(2);
 });
 
 test('a member who loses access no longer sees the figures', async () => {
-  const { api } = await renderResults({ results: MIXED_RESULTS });
+  const { api } = await renderReviewScreen('Results', { results: MIXED_RESULTS });
 
   api.onGet('/reviews/review-1').reply(404, createErrorBody('not_found', 'Not found'));
   api.streams.endAll();

@@ -16,20 +16,21 @@ import {
   pressControl,
   testOnAndroid,
 } from '../../testing/interactions';
-import { MIXED_RESULTS, pressDot, renderResults } from '../../testing/resultsScreens';
+import { renderReviewScreen, type ReviewScreenOptions } from '../../testing/renderApp';
+import { MIXED_RESULTS, pressDot } from '../../testing/resultsScreens';
 
 const HISTORY_PATH = '/reviews/review-1/risks/risk-1/history';
 const OWN_RESPONSES = createSubmittedResponses([createOwnResponse()]);
 const TWO_ROUNDS = [createRound({ status: 'closed' }), createRound({ id: 'round-2', number: 2 })];
 
-async function openRiskSheet(options: Parameters<typeof renderResults>[0] = {}) {
-  const view = await renderResults({ results: MIXED_RESULTS, ...options });
+async function openRiskSheet(options: ReviewScreenOptions = {}) {
+  const view = await renderReviewScreen('Results', { results: MIXED_RESULTS, ...options });
   await pressButton(/^Budget overrun/);
   return view;
 }
 
 test('a lone dot opens its risk in one tap', async () => {
-  await renderResults({ results: MIXED_RESULTS });
+  await renderReviewScreen('Results', { results: MIXED_RESULTS });
 
   await pressDot(/^Dot 2/);
 
@@ -72,7 +73,7 @@ test('a risk opened from Team does not show the user’s own rating', async () =
 });
 
 test('a risk opened from Mine compares the own rating with the team’s score', async () => {
-  await renderResults({ results: MIXED_RESULTS, ownResponses: OWN_RESPONSES });
+  await renderReviewScreen('Results', { results: MIXED_RESULTS, ownResponses: OWN_RESPONSES });
   await pressControl('tab', 'Mine');
 
   await pressButton(/^Budget overrun/);

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, setNetworkConnected } from '../../testing/device';
 import { pressButton, pressControl } from '../../testing/interactions';
-import { renderResults } from '../../testing/resultsScreens';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 const REPORT_ROUTE = 'GET /rounds/round-1/report.pdf';
 
 async function openShareSheet() {
-  const view = await renderResults();
+  const view = await renderReviewScreen('Results');
   view.api.onGet(/\.(png|pdf|csv)$/).reply(200, Uint8Array.of(137, 80).buffer);
   await pressButton('Share');
   return view;
@@ -72,7 +72,7 @@ test('a file that the phone cannot share is reported', async () => {
 });
 
 test('a sent email is confirmed after switching to Mine', async () => {
-  const { api } = await renderResults();
+  const { api } = await renderReviewScreen('Results');
   api.onPost('/rounds/round-1/email').reply(204);
   const releaseReply = api.holdNextReply('POST /rounds/round-1/email');
   await pressButton('Email me this matrix');

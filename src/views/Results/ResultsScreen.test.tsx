@@ -10,14 +10,10 @@ import {
   createRound,
   createSubmittedResponses,
 } from '../../testing/factories';
-import { pressButton, pressControl } from '../../testing/interactions';
+import { getButtonNames, pressButton, pressControl } from '../../testing/interactions';
 import { mockRound } from '../../testing/mockReview';
-import {
-  getButtonNames,
-  MIXED_RESULTS,
-  pressDot,
-  renderResults,
-} from '../../testing/resultsScreens';
+import { renderReviewScreen } from '../../testing/renderApp';
+import { MIXED_RESULTS, pressDot } from '../../testing/resultsScreens';
 
 const OWN_RESPONSES = createSubmittedResponses([createOwnResponse({ likelihood: 2, impact: 2 })]);
 
@@ -26,12 +22,12 @@ function renderIdenticalRisks(riskCount: number) {
   const risks = deck.map(({ id, title }, index) =>
     createRiskResult({ riskId: id, title, rank: index + 1 }),
   );
-  return renderResults({ deck, results: createResults({ risks }) });
+  return renderReviewScreen('Results', { deck, results: createResults({ risks }) });
 }
 
 describe('Team', () => {
   test('a row reads out all of its risk’s figures', async () => {
-    await renderResults({ results: MIXED_RESULTS });
+    await renderReviewScreen('Results', { results: MIXED_RESULTS });
 
     expect(getButtonNames(/^Key person leaves/)).toEqual([
       'Key person leaves, rank 2, score 9, Medium, 67% relevant · 2 raters · spread\u00a06, likelihood 3, impact 3, Low consensus',
@@ -39,7 +35,7 @@ describe('Team', () => {
   });
 
   test('each scored risk has a dot with its rank', async () => {
-    await renderResults({ results: MIXED_RESULTS });
+    await renderReviewScreen('Results', { results: MIXED_RESULTS });
 
     expect(getButtonNames(/^Dot/)).toEqual([
       'Dot 1, Budget overrun, Extreme',
@@ -48,7 +44,7 @@ describe('Team', () => {
   });
 
   test('a single rater’s score is listed under its own heading', async () => {
-    await renderResults({
+    await renderReviewScreen('Results', {
       results: createResults({ risks: [createRiskResult({ raterCount: 1 })] }),
     });
 
@@ -75,7 +71,7 @@ describe('Team', () => {
 
   test('the round selector shows an earlier round’s figures', async () => {
     const rounds = [createRound({ status: 'closed' }), createRound({ id: 'round-2', number: 2 })];
-    const { api } = await renderResults({ review: createReview({ rounds }) });
+    const { api } = await renderReviewScreen('Results', { review: createReview({ rounds }) });
     mockRound(api, rounds[0], { results: createResults() });
 
     await pressButton('Previous round');
@@ -84,7 +80,7 @@ describe('Team', () => {
   });
 
   test('results that failed to load can be retried', async () => {
-    await renderResults({
+    await renderReviewScreen('Results', {
       results: MIXED_RESULTS,
       configureApi: (api) => api.failNextRequest('GET /rounds/round-1/results', 500),
     });
@@ -97,7 +93,7 @@ describe('Team', () => {
 
 describe('filters', () => {
   async function applyFilter(name: string) {
-    await renderResults({ results: MIXED_RESULTS, ownResponses: OWN_RESPONSES });
+    await renderReviewScreen('Results', { results: MIXED_RESULTS, ownResponses: OWN_RESPONSES });
     await pressButton('Filter');
     await pressControl('checkbox', name);
     await pressButton(/^Show/);
@@ -126,7 +122,7 @@ describe('filters', () => {
 
 describe('Mine', () => {
   test('own ratings show although the team’s results did not load', async () => {
-    await renderResults({
+    await renderReviewScreen('Results', {
       ownResponses: OWN_RESPONSES,
       configureApi: (api) => api.onGet('/rounds/round-1/results').reply(500),
     });
@@ -139,7 +135,9 @@ describe('Mine', () => {
   });
 
   test('drafts are marked as not counted', async () => {
-    await renderResults({ ownResponses: createOwnResponses({ responses: [createOwnResponse()] }) });
+    await renderReviewScreen('Results', {
+      ownResponses: createOwnResponses({ responses: [createOwnResponse()] }),
+    });
 
     await pressControl('tab', 'Mine');
 
@@ -151,7 +149,7 @@ describe('before the first team score', () => {
   const currentRound = createRound({ submittedCount: 1, unpublishedSubmissionCount: 1 });
 
   test('"Start swiping" leads to the deck', async () => {
-    await renderResults();
+    await renderReviewScreen('Results');
 
     await pressButton(/Start swiping/);
 
@@ -159,7 +157,7 @@ describe('before the first team score', () => {
   });
 
   test('a member who has submitted is led to their own matrix', async () => {
-    await renderResults({
+    await renderReviewScreen('Results', {
       review: createReview({ currentRound }),
       deck: createDeck(1),
       ownResponses: OWN_RESPONSES,
@@ -171,14 +169,16 @@ describe('before the first team score', () => {
   });
 
   test('a facilitator is not asked to swipe', async () => {
-    await renderResults({ review: createReview({ isOwnerFacilitating: true }) });
+    await renderReviewScreen('Results', { review: createReview({ isOwnerFacilitating: true }) });
 
     expect(screen.getByText('Invite colleagues')).toBeOnTheScreen();
     expect(screen.queryByText(/Start swiping|See your own matrix/)).toBeNull();
   });
 
   test('a participant is not offered closing the round', async () => {
-    await renderResults({ review: createReview({ currentRound, role: 'participant' }) });
+    await renderReviewScreen('Results', {
+      review: createReview({ currentRound, role: 'participant' }),
+    });
 
     expect(screen.getByRole('button', { name: 'Invite colleagues' })).toBeOnTheScreen();
     expect(screen.queryByText('Close the round now')).toBeNull();
@@ -187,13 +187,13 @@ describe('before the first team score', () => {
 
 describe('with team scores', () => {
   test('a member who has not submitted is told what is left', async () => {
-    await renderResults({ results: MIXED_RESULTS });
+    await renderReviewScreen('Results', { results: MIXED_RESULTS });
 
     expect(screen.getByText('3 cards to go')).toBeOnTheScreen();
   });
 
   test('a member who has submitted is told of a risk that was added since', async () => {
-    await renderResults({
+    await renderReviewScreen('Results', {
       results: MIXED_RESULTS,
       deck: createDeck(2),
       ownResponses: OWN_RESPONSES,
@@ -203,7 +203,7 @@ describe('with team scores', () => {
   });
 
   test('a member who has finished sees no next step', async () => {
-    await renderResults({
+    await renderReviewScreen('Results', {
       results: createResults(),
       deck: createDeck(1),
       ownResponses: OWN_RESPONSES,

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createErrorBody, createReview } from '../../testing/factories';
 import { fillInput, pressButton, pressControl } from '../../testing/interactions';
-import { renderReviewScreen } from '../../testing/reviewScreens';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 test('Save sends the changes with the unchanged values', async () => {
   const review = createReview({ description: 'Think of the launch.' });

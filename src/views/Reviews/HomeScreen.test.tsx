@@ -13,11 +13,11 @@ import {
   fillInput,
   pressAndroidBack,
   pressButton,
+  pullToRefresh,
   testOnAndroid,
 } from '../../testing/interactions';
 import { MockApi } from '../../testing/mockApi';
-import { renderApp } from '../../testing/renderApp';
-import { pullToRefresh, renderReviewScreen } from '../../testing/reviewScreens';
+import { renderApp, renderReviewScreen } from '../../testing/renderApp';
 
 function createApiWithInvitation() {
   const api = new MockApi();

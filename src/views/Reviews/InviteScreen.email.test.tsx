@@ -3,14 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { Member } from '../../api/types';
 import { advanceTime, setNetworkConnected } from '../../testing/device';
 import { createCurrentMember, createReview } from '../../testing/factories';
-import { fillInput, pressButton } from '../../testing/interactions';
-import {
-  chooseMenuItem,
-  createInvitedMember,
-  createParticipantReview,
-  listMenuItems,
-  renderReviewScreen,
-} from '../../testing/reviewScreens';
+import { chooseMenuItem, fillInput, listMenuItems, pressButton } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
+import { createInvitedMember, createParticipantReview } from '../../testing/reviewFactories';
 
 const FIELD_LABEL = 'Invite by email';
 const INVITE_ROUTE = 'POST /reviews/review-1/invites';

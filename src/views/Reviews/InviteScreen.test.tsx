@@ -4,7 +4,8 @@ import { QRCode } from 'react-qr-code';
 
 import { createReview } from '../../testing/factories';
 import { pressAndroidBack, pressButton, testOnAndroid } from '../../testing/interactions';
-import { createInvitedMember, renderReviewScreen } from '../../testing/reviewScreens';
+import { renderReviewScreen } from '../../testing/renderApp';
+import { createInvitedMember } from '../../testing/reviewFactories';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

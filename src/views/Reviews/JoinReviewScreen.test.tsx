@@ -1,23 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../testing/device';
 import { createErrorBody } from '../../testing/factories';
-import { fillInput, pressButton } from '../../testing/interactions';
-import { renderApp } from '../../testing/renderApp';
-import { renderReviewScreen } from '../../testing/reviewScreens';
+import { fillInput, openLink, pressButton } from '../../testing/interactions';
+import { renderApp, renderReviewScreen } from '../../testing/renderApp';
 
 async function renderJoinReview(text: string) {
   const { api } = await renderApp({ initialRoute: 'JoinReview' });
   api.onPost('/reviews/join').reply(404, createErrorBody('not_found', 'No review found'));
   await fillInput('Join code', text);
   return api;
-}
-
-async function openLink(url: string) {
-  const { calls } = jest.mocked(Linking.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener({ url })));
-  await advanceTime();
 }
 
 test('the keyboard’s Go key sends the normalised code', async () => {

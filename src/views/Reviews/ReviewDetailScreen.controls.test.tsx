@@ -8,14 +8,15 @@ import {
   createReview,
   createRound,
 } from '../../testing/factories';
-import { pressAndroidBack, pressButton, testOnAndroid } from '../../testing/interactions';
 import {
   chooseMenuItem,
-  createInvitedMember,
-  createParticipantReview,
   listMenuItems,
-  renderReviewScreen,
-} from '../../testing/reviewScreens';
+  pressAndroidBack,
+  pressButton,
+  testOnAndroid,
+} from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
+import { createInvitedMember, createParticipantReview } from '../../testing/reviewFactories';
 
 const ROUND_CONTROL_PATTERN = /^(Close round|Reopen round|Start next round|Remind)/;
 

@@ -11,8 +11,8 @@ import {
   createRound,
   createSubmittedResponses,
 } from '../../testing/factories';
-import { pressButton } from '../../testing/interactions';
-import { pullToRefresh, renderReviewScreen } from '../../testing/reviewScreens';
+import { pressButton, pullToRefresh } from '../../testing/interactions';
+import { renderReviewScreen } from '../../testing/renderApp';
 
 function createSubmission(responseCount: number) {
   return createSubmittedResponses(

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createDeck, createErrorBody, createReview, createRound } from '../../testing/factories';
 import { fillInput, pressButton } from '../../testing/interactions';
 import type { MockApi } from '../../testing/mockApi';
-import { createParticipantReview, renderReviewScreen } from '../../testing/reviewScreens';
+import { renderReviewScreen } from '../../testing/renderApp';
+import { createParticipantReview } from '../../testing/reviewFactories';
 
 /** "Supplier fails" was retired before round 2. */
 function renderSecondRound(configureApi?: (api: MockApi) => void) {

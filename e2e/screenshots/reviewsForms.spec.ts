@@ -1,22 +1,30 @@
-import { captureScreen, createTeam, createUser, expect, goOffline, test } from '../support';
+import {
+  captureScreen,
+  createTeam,
+  createUser,
+  expect,
+  goOffline,
+  tapButton,
+  test,
+} from '../support';
 import { chooseReviewMenuItem, openReview } from '../support/reviewScreens';
 
 test('new review', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await page.getByRole('button', { name: 'New review' }).tap();
+  await tapButton(page, 'New review');
   await expect(page.getByText('30 risks · about 5 minutes')).toBeVisible();
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
   await captureScreen(page, 'new-review-invalid');
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Q3 Project');
   await page.getByRole('radio', { name: 'Weekly' }).tap();
   await captureScreen(page, 'new-review');
 
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
   await captureScreen(page, 'invite-new-review');
 
-  await page.getByRole('button', { name: 'Done' }).tap();
+  await tapButton(page, 'Done');
   await captureScreen(page, 'review-alone');
 });
 
@@ -24,7 +32,7 @@ test('new review while offline', async ({ openApp }) => {
   const page = await openApp(await createUser());
   await expect(page.getByText('No reviews yet')).toBeVisible();
   await goOffline(page);
-  await page.getByRole('button', { name: 'New review' }).tap();
+  await tapButton(page, 'New review');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'new-review-offline');
 });
@@ -40,26 +48,26 @@ test('edit review', async ({ openApp }) => {
 
   await page.getByRole('textbox', { name: 'Title' }).fill(description.repeat(2));
   await page.getByRole('textbox', { name: 'Description' }).fill(description.repeat(9));
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await tapButton(page, 'Save');
   await captureScreen(page, 'edit-review-invalid');
 
-  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await tapButton(page, 'Cancel');
   await captureScreen(page, 'edit-review-discard');
 });
 
 test('join with code', async ({ openApp }) => {
   const page = await openApp(await createUser());
-  await page.getByRole('button', { name: 'Join with code' }).tap();
+  await tapButton(page, 'Join with code');
   await page.getByRole('textbox', { name: 'Join code' }).pressSequentially('k7m');
   await captureScreen(page, 'join');
 
   await page.getByRole('textbox', { name: 'Join code' }).pressSequentially('-2qx');
-  await page.getByRole('button', { name: 'Join', exact: true }).tap();
+  await tapButton(page, 'Join');
   await expect(page.getByText('No review found')).toBeVisible();
   await captureScreen(page, 'join-not-found');
 
   await goOffline(page);
-  await page.getByRole('button', { name: 'Join', exact: true }).tap();
+  await tapButton(page, 'Join');
   await expect(page.getByText(/^No connection/)).toBeVisible();
   await captureScreen(page, 'join-offline');
 });

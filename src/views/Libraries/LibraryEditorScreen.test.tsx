@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createDeck, createLibrary } from '../../testing/factories';
 import {
+  chooseMenuItem,
   fillInput,
   pressAndroidBack,
   pressButton,
@@ -11,7 +12,7 @@ import {
 import { MockApi } from '../../testing/mockApi';
 import { renderApp } from '../../testing/renderApp';
 
-const builtInLibrary = createLibrary({
+const BUILT_IN_LIBRARY = createLibrary({
   id: 'projects',
   name: 'Projects',
   builtIn: true,
@@ -21,8 +22,8 @@ const builtInLibrary = createLibrary({
 
 async function renderEditor() {
   const api = new MockApi();
-  api.onGet('/libraries').reply(200, [createLibrary(), builtInLibrary]);
-  api.onGet('/libraries/projects').reply(200, builtInLibrary);
+  api.onGet('/libraries').reply(200, [createLibrary(), BUILT_IN_LIBRARY]);
+  api.onGet('/libraries/projects').reply(200, BUILT_IN_LIBRARY);
   api.onGet('/libraries/library-1').reply(200, createLibrary());
   api.onPut('/libraries/library-1').reply(200, createLibrary());
   await renderApp({ api, initialRoute: 'LibraryEditor', params: { libraryId: 'library-1' } });
@@ -41,8 +42,7 @@ test.each([
 ])('"%s" reorders without a drag', async (menuItem, expectedTitles) => {
   const api = await renderEditor();
 
-  await pressButton('Options for Key person leaves');
-  await pressControl('menuitem', menuItem);
+  await chooseMenuItem('Options for Key person leaves', menuItem);
 
   expect(await saveAndGetTitles(api)).toEqual(expectedTitles);
 });
@@ -98,8 +98,7 @@ test('a failed save keeps the edits', async () => {
 
 test('leaving after a reorder asks first', async () => {
   await renderEditor();
-  await pressButton('Options for Key person leaves');
-  await pressControl('menuitem', 'Move up');
+  await chooseMenuItem('Options for Key person leaves', 'Move up');
 
   await pressButton('Cancel');
 
