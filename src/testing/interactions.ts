@@ -2,11 +2,14 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { DeviceEventEmitter, Linking, Platform, RefreshControl } from 'react-native';
 
 import { advanceTime } from './device';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../components/Common/DoubleTapGuard';
 
 export const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 export async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await screen.findByRole(role, { name });
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+  await userEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from './ButtonRow';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OfflineStrip } from './OfflineStrip';
 import { SlowRequestSpinner } from './SlowRequestSpinner';
 import { colors, spacing } from '../../theme';
@@ -18,17 +20,19 @@ interface ScreenProps extends PropsWithChildren {
 /** The frame of every screen: safe areas, header, offline strip, slow-request spinner, footer. */
 export function Screen({ header, footer, sheet, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const hasSheet = Boolean(sheet);
 
   return (
     <View style={styles.screen}>
-      <View aria-hidden={Boolean(sheet)} collapsable={false} style={styles.fill}>
+      <View aria-hidden={hasSheet} collapsable={false} style={styles.fill}>
         <View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
         <OfflineStrip />
         <View style={styles.fill}>
           {children}
           <SlowRequestSpinner />
         </View>
-        {footer}
+        <DoubleTapGuard isCovered={!isFocused || hasSheet}>{footer}</DoubleTapGuard>
       </View>
       {sheet}
     </View>

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createUnratedResponse } from '../../testing/assessmentScreens';
-import { setNetworkConnected } from '../../testing/device';
+import { advanceTime, setNetworkConnected } from '../../testing/device';
 import {
   createDeck,
   createOwnResponse,
@@ -22,6 +22,28 @@ test('an unrated risk blocks Submit', async () => {
   await pressButton('Submit');
 
   expect(screen.getByText('Rate every relevant risk first.')).toBeOnTheScreen();
+  expect(server.ownResponses.isSubmitted).toBe(false);
+});
+
+test('a double tap on "Check your answers" does not submit', async () => {
+  const { server } = await renderReviewScreen('Deck', { deck: createDeck(1) });
+  await pressButton('Not relevant');
+
+  await pressButton('Check your answers');
+  await userEvent.press(screen.getByRole('button', { name: 'Submit' }));
+
+  await advanceTime(1000);
+  expect(server.ownResponses.isSubmitted).toBe(false);
+});
+
+test("a double tap on the rating sheet's Save does not submit", async () => {
+  const { server } = await renderSummary();
+  await pressButton(/Budget overrun/);
+
+  await pressButton('Save');
+  await userEvent.press(screen.getByRole('button', { name: 'Submit' }));
+
+  await advanceTime(1000);
   expect(server.ownResponses.isSubmitted).toBe(false);
 });
 
