@@ -78,8 +78,14 @@ test('dragging a handle reorders the risks', async ({ openApp }) => {
   const page = await openApp(user);
   await openLibraries(page);
   await tapButton(page, /^Team risks/);
+  const firstHandle = page.getByTestId('drag-handle').first();
+  const lastMenu = page.getByRole('button', { name: /^Options for/ }).last();
 
-  await dragByTouch(page.getByTestId('drag-handle').first(), { deltaY: 180, pressDurationMs: 300 });
+  // The grid ignores a drag that starts before it has measured its rows.
+  await expect(async () => {
+    await dragByTouch(firstHandle, { deltaY: 180, pressDurationMs: 300 });
+    await expect(lastMenu).toHaveAccessibleName(/Budget overrun/, { timeout: 2000 });
+  }).toPass({ timeout: 15_000 });
   await tapButton(page, 'Save');
 
   await expect

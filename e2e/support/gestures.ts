@@ -5,6 +5,8 @@ import { getCdpSession } from './phones';
 
 const STEP_COUNT = 12;
 const FRAME_DURATION_MS = 16;
+// A release in motion starts a fling, and Chromium discards the tap that interrupts a fling.
+const RELEASE_DELAY_MS = 100;
 
 interface DragOptions {
   deltaX?: number;
@@ -35,5 +37,6 @@ export async function dragByTouch(
     await sleep(FRAME_DURATION_MS);
   }
   await beforeRelease?.();
+  await sleep(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
