@@ -1,6 +1,7 @@
 import { createTeam, dragByTouch, expect, restartApp, tapButton, test } from './support';
 import {
   answerCards,
+  chooseRating,
   getRatingSheet,
   getTopCard,
   getTopCardOffset,
@@ -176,4 +177,18 @@ test('a colleague’s new risk does not disturb a drag', async ({ openApp }) => 
 
   await expect(getTopCard(page)).toContainText('Office floods');
   await expect.poll(() => team.getAnswers(team.owner)).toEqual({ 'Budget overrun': null });
+});
+
+test('the rating sheet stays usable when the window shrinks', async ({ openApp }) => {
+  const team = await createTeam({ risks: ['A critical supplier is taken over. '.repeat(3)] });
+  const page = await openApp(team.owner);
+  await openDeck(page);
+  await tapButton(page, 'Relevant');
+  await chooseRating(page, 5, 4);
+
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(
+    getRatingSheet(page).getByRole('radiogroup', { name: 'Likelihood' }),
+  ).toBeInViewport();
 });

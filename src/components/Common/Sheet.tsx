@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +24,7 @@ interface SheetProps extends PropsWithChildren {
 /** A bottom sheet that is open while mounted. Pass it to `Screen` as `sheet`. */
 export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   useAnnouncement(label);
   useBackHandler(onClose);
   useEffect(() => Keyboard.dismiss(), []);
@@ -53,8 +54,9 @@ export function Sheet({ label, onClose, children }: SheetProps): ReactElement {
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose
-        // Even the tallest sheet leaves enough of the backdrop to tap.
-        topInset={insets.top + sizes.touchTarget}
+        // Leaves enough of the backdrop to tap. With `topInset`, the full height would be position 0,
+        // to which BottomSheet does not move after a window resize.
+        maxDynamicContentSize={windowHeight - insets.top - sizes.touchTarget}
         onClose={onClose}
       >
         <BottomSheetScrollView tabIndex={0}>
