@@ -179,16 +179,16 @@ test('a colleague’s new risk does not disturb a drag', async ({ openApp }) => 
   await expect.poll(() => team.getAnswers(team.owner)).toEqual({ 'Budget overrun': null });
 });
 
-test('the rating sheet stays usable when the window shrinks', async ({ openApp }) => {
-  const team = await createTeam({ risks: ['A critical supplier is taken over. '.repeat(3)] });
+test('a tall rating sheet stays on screen when the window shrinks', async ({ openApp }) => {
+  const title =
+    'A supplier that several of our critical services depend on is taken over, and its new owner ends our contract abruptly';
+  const team = await createTeam({ risks: [title] });
   const page = await openApp(team.owner);
   await openDeck(page);
   await tapButton(page, 'Relevant');
   await chooseRating(page, 5, 4);
 
-  await page.setViewportSize({ width: 390, height: 420 });
+  await emulatePhone(page, SMALL_PHONE);
 
-  await expect(
-    getRatingSheet(page).getByRole('radiogroup', { name: 'Likelihood' }),
-  ).toBeInViewport();
+  await expect(getRatingSheet(page).getByRole('button', { name: 'Save' })).toBeInViewport();
 });
