@@ -24,10 +24,11 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const sideStyle = [styles.side, !leading && !trailing && styles.narrowSide];
 
   return (
     <HeaderBar>
-      <View style={styles.side}>{leading ?? <BackButton onPress={navigation.goBack} />}</View>
+      <View style={sideStyle}>{leading ?? <BackButton onPress={navigation.goBack} />}</View>
       <View style={styles.center}>
         {Boolean(title) && (
           <AppText
@@ -42,7 +43,7 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps): R
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </HeaderBar>
   );
 }
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
   },
   // The minimum fits a one-word button and keeps the title centred. Large text widens a side.
   side: { flexDirection: 'row', minWidth: 88 },
+  narrowSide: { minWidth: sizes.touchTarget },
   trailing: { justifyContent: 'flex-end' },
   center: { flex: 1 },
 });
